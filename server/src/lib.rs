@@ -1,0 +1,13 @@
+//! Receives anonymous, opt-in image contributions from the Threeprong app.
+
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod jpeg;
+pub mod limits;
+mod maintenance;
+pub mod openapi;
+mod quota;
+pub mod server;
+pub mod storage;

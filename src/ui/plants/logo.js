@@ -5,7 +5,7 @@ import { createRange, movePoint, ORIGIN } from './geometry/points'
 import { FOLIAGE, FRUIT } from './palette'
 
 /**
- * Returns `{ viewBox, shapes }` for the logo: three prongs and their berries from above, coloured
+ * Returns `{ viewBox, shapes }` for the logo: three prongs and their berries from above, colored
  * for the header's dark green. Each shape holds the attributes of one SVG path.
  */
 export function getLogoShapes() {

@@ -1,4 +1,4 @@
-// The colours of the plants themselves. They are the same in both themes: each mid-tone fill stands
+// The colors of the plants themselves. They are the same in both themes: each mid-tone fill stands
 // out on a dark surface, and its darker outline on a light one.
 
 const GREEN_SHADE = '#0F3D1A24'
@@ -45,12 +45,16 @@ export const FRUIT = {
   purple: { fill: '#56385F', shade: '#33203D', outline: '#9377A0' },
   black: { fill: '#3E3149', shade: '#231B2C', outline: '#867794' },
   ivory: { fill: '#F3EFD6', shade: '#D5D0AA', outline: '#7D7A55' },
-  flower: { fill: '#F1F6DC', shade: '#B2D06C', outline: '#6C8A4A' },
-  nut: { fill: '#8F4E26', shade: '#653115', outline: '#B9855C' },
-  husk: { fill: '#A3AE5C', shade: '#7E8B40', outline: '#4B5522' }
+  flower: { fill: '#F1F6DC', shade: '#B2D06C', outline: '#6C8A4A' }
 }
 
-export const ROOT = { fill: '#E8D3A3', shade: '#8A622B38', outline: '#85653A', scar: '#B48D52' }
+export const ROOT = {
+  fill: '#E8D3A3',
+  shade: '#8A622B38',
+  outline: '#85653A',
+  scar: '#B48D52',
+  bud: '#E9EFCF'
+}
 
 export const COLORS = {
   highlight: '#FFFFFFB8',
@@ -62,6 +66,8 @@ export const COLORS = {
   shadedSlope: '#5E9A5B',
   sunnySlope: '#C9B584',
   sun: '#EE9A3A',
-  phone: '#59635A',
+  phone: '#2A302B',
+  guideLine: '#7D887E',
+  hair: '#A39C78',
   cameraView: '#7FA98B38'
 }

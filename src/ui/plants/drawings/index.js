@@ -1,7 +1,15 @@
+import { FIGURE_DRAWINGS } from './figures'
+import { GINSENG_ANATOMY_DRAWINGS } from './ginsengAnatomy'
 import { GINSENG_FROM_ABOVE_DRAWINGS } from './ginsengFromAbove'
+import { GINSENG_LIFE_CYCLE_DRAWINGS } from './ginsengLifeCycle'
+import { LOOKALIKE_DRAWINGS } from './lookalikes'
 
 const DRAW_FUNCTIONS = {
-  ...GINSENG_FROM_ABOVE_DRAWINGS
+  ...GINSENG_FROM_ABOVE_DRAWINGS,
+  ...GINSENG_ANATOMY_DRAWINGS,
+  ...GINSENG_LIFE_CYCLE_DRAWINGS,
+  ...FIGURE_DRAWINGS,
+  ...LOOKALIKE_DRAWINGS
 }
 
 export const DRAWING_NAMES = Object.keys(DRAW_FUNCTIONS)

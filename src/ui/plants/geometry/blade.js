@@ -62,6 +62,6 @@ export function createBlade(form, { length, colors, bend = 0, seed = 0 }) {
     createPolygons(joinHalves(left.bands, right.bands), colors.shade),
     createLines(joinHalves(getVeins(left), getVeins(right)), colors.vein, LINE_WIDTHS.hair),
     createLines([midrib], colors.vein, LINE_WIDTHS.midrib)
-  ]
+  ].map(shape => ({ ...shape, bladeLength: length }))
   return mapPoints(shapes, ([x, y]) => [x + (bend * y ** 2) / length, y])
 }

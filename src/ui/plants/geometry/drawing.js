@@ -1,7 +1,22 @@
+import { getDistance } from './points'
+
 const DRAWING_WIDTH = 200
 const PADDING = 3
+const MIN_POINT_SPACING = 0.8
+
+// The lines of a blade shorter than this are thinned, or its veins would hide its color.
+const FULL_WEIGHT_BLADE_LENGTH = 90
 
 const formatPoint = ([x, y]) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`
+
+/** Drops points too close to the previous one to be visible, which shortens the path data. */
+function simplifyPolyline(points) {
+  const keptPoints = [points[0]]
+  for (const point of points.slice(1, -1)) {
+    if (getDistance(keptPoints.at(-1), point) >= MIN_POINT_SPACING) keptPoints.push(point)
+  }
+  return [...keptPoints, points.at(-1)]
+}
 
 function getBounds(shapes) {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity }
@@ -34,14 +49,18 @@ export function createDrawing(
     height / 2 + (y - (top + bottom) / 2) * scale
   ]
   const formatPolyline = (points, isClosed) =>
-    `M${points.map(fitPoint).map(formatPoint).join('L')}${isClosed ? 'Z' : ''}`
+    `M${simplifyPolyline(points.map(fitPoint)).map(formatPoint).join('L')}${isClosed ? 'Z' : ''}`
+  const getLineWeight = bladeLength =>
+    bladeLength ? Math.min((bladeLength * scale) / FULL_WEIGHT_BLADE_LENGTH, 1) ** 0.6 : 1
 
   return {
     viewBox: `0 0 ${formatPoint([DRAWING_WIDTH, height])}`,
     aspectRatio,
-    shapes: shapes.map(({ polylines, isClosed, ...paint }) => ({
+    shapes: shapes.map(({ polylines, isClosed, fill, stroke, strokeWidth, bladeLength }) => ({
       d: polylines.map(points => formatPolyline(points, isClosed)).join(''),
-      ...paint
+      fill,
+      stroke,
+      strokeWidth: strokeWidth * getLineWeight(bladeLength)
     })),
     callouts: callouts.map(callout => ({
       ...callout,
@@ -49,10 +68,4 @@ export function createDrawing(
       label: fitPoint(callout.label)
     }))
   }
-}
-
-/** Returns the smallest square bounds centred on the origin that contain `shapes`. */
-export function getCenteredBounds(shapes) {
-  const extent = Math.max(...Object.values(getBounds(shapes)).map(Math.abs))
-  return { left: -extent, top: -extent, right: extent, bottom: extent }
 }

@@ -1,5 +1,5 @@
-// A shape is { polylines, isClosed, fill, stroke, strokeWidth }. Transforms move its points and
-// leave strokeWidth unchanged, so that every drawing has the same line weight.
+// A shape is { polylines, isClosed, fill, stroke, strokeWidth, bladeLength? }. strokeWidth is in
+// view box units and no transform changes it, so that every drawing has the same line weight.
 import {
   createLocator,
   createRange,
@@ -67,7 +67,10 @@ export function transformShapes(
 ) {
   const cosine = Math.cos(toRadians(angle)) * scale
   const sine = Math.sin(toRadians(angle)) * scale
-  return mapPoints(shapes, ([x, y]) => [
+  const scaledShapes = shapes.map(shape =>
+    shape.bladeLength ? { ...shape, bladeLength: shape.bladeLength * scale } : shape
+  )
+  return mapPoints(scaledShapes, ([x, y]) => [
     position[0] + x * cosine - y * sine,
     position[1] + (x * sine + y * cosine) * foreshortening
   ])

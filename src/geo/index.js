@@ -1,0 +1,5 @@
+export { getCompassPoint, normalizeDegrees, normalizeSignedDegrees } from './angles'
+export { getCentroid } from './centroid'
+export { clusterPoints } from './clustering'
+export { findNearest, getBearingDegrees, getDistanceM, isWithinArrivalRadius } from './distance'
+export { getDeclinationDegrees, getHeadingDegrees, getSlope } from './orientation'

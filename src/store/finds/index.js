@@ -1,0 +1,6 @@
+export { captureFind } from './actions/captureFind'
+export * from './actions/editFind'
+export { dismissUnlocatedFindNotice } from './actions/locateFind'
+export { saveFindToLibrary } from './actions/saveFindToLibrary'
+export * from './findsSlice'
+export * from './linking'

@@ -1,0 +1,2 @@
+export * from './actions/updatePermissions'
+export * from './permissionsSlice'

@@ -1,0 +1,5 @@
+/** Keeps GPS on until the returned function is called. */
+export const watchPosition =
+  () =>
+  (_dispatch, _getState, { positionWatcher }) =>
+    positionWatcher.acquire()

@@ -1,0 +1,5 @@
+export * from './changeSets'
+export * from './commitChanges'
+export { removeOrphanFiles, withReservedFiles } from './privateFiles'
+export * from './recordActions'
+export * from './tableSlice'

@@ -1,0 +1,5 @@
+export * from './actions/changeGroupRadius'
+export * from './actions/deleteAllData'
+export * from './actions/setContribution'
+export * from './actions/updateSettings'
+export * from './settingsSlice'

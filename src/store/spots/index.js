@@ -1,0 +1,5 @@
+export * from './actions/deleteSpot'
+export * from './actions/pinSpot'
+export * from './actions/updateSpot'
+export * from './spotRecord'
+export * from './spotsSlice'

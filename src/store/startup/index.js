@@ -1,0 +1,2 @@
+export * from './actions/loadLog'
+export * from './actions/startApp'

@@ -1,0 +1,5 @@
+export * from './actions/queueUpload'
+export * from './actions/retryFailedUploads'
+export * from './consent'
+export * from './uploadRunner'
+export * from './uploadsSlice'

@@ -1,0 +1,2 @@
+export * from './actions/editVisit'
+export * from './visitsSlice'

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#9FD8AB</color>
+</resources>

@@ -1,2 +1,3 @@
+export { LabeledDrawing } from './LabeledDrawing'
 export { Logo } from './Logo'
 export { PlantDrawing } from './PlantDrawing'

@@ -1,0 +1,40 @@
+import { ListRow, Text } from '../../ui'
+import { Block } from './components/Block'
+import { Figure } from './components/Figure'
+import { NeverTasteWarning } from './components/NeverTasteWarning'
+import { TopicRow } from './components/TopicRow'
+import { TopicScreen } from './components/TopicScreen'
+import { TOPICS } from './content/topics'
+import { useGuideTranslation } from './content/useGuideTranslation'
+
+const PART_NAMES = ['whorl', 'prong', 'leaflets', 'stalks', 'berries', 'neck', 'taproot']
+
+export function IdentificationScreen() {
+  const { t } = useGuideTranslation()
+  const getLabel = name => t(`guide.identification.labels.${name}`)
+  return (
+    <TopicScreen topic={TOPICS.identification}>
+      <Figure
+        name="wholePlant"
+        getLabel={getLabel}
+        accessibilityLabel={t('guide.identification.drawing')}
+      />
+      <Block>
+        <Text>{t('guide.identification.intro')}</Text>
+      </Block>
+      {PART_NAMES.map(name => (
+        <ListRow
+          key={name}
+          title={getLabel(name)}
+          description={t(`guide.identification.parts.${name}`)}
+        />
+      ))}
+      <Block>
+        <NeverTasteWarning />
+      </Block>
+      <TopicRow topic={TOPICS.growthStages} />
+      <TopicRow topic={TOPICS.seasons} />
+      <TopicRow topic={TOPICS.lookalikes} />
+    </TopicScreen>
+  )
+}

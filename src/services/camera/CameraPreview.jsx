@@ -1,0 +1,67 @@
+import { useEffect, useImperativeHandle, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera'
+
+import { capturePhoto } from './capturePhoto'
+import { useDetectorOutput } from './useDetectorOutput'
+
+const PHOTO_OPTIONS = { containerFormat: 'jpeg', targetResolution: CommonResolutions.HIGHEST_4_3 }
+
+// A focus or torch request rejects when a newer one replaces it or the camera closes. Neither is a
+// camera failure, which is also why the torch does not use `torchMode`: that prop calls `onError`.
+function ignoreControlError() {}
+
+/** Implements `camera.Preview` of docs/services.md. */
+export function CameraPreview({ ref, files, isTorchOn, onStarted, onError, ...detectorProps }) {
+  const { isActive } = detectorProps
+  const cameraRef = useRef(null)
+  const [isRunning, setIsRunning] = useState(false)
+  const [viewAspectRatio, setViewAspectRatio] = useState(null)
+  const photoOutput = usePhotoOutput(PHOTO_OPTIONS)
+  const frameOutput = useDetectorOutput({ ...detectorProps, viewAspectRatio })
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      focusAt: point => cameraRef.current.focusTo(point).catch(ignoreControlError),
+      capturePhoto: () => capturePhoto(photoOutput, files)
+    }),
+    [photoOutput, files]
+  )
+
+  // Android rejects the call until the camera runs. Stopping the camera turns the torch off.
+  useEffect(() => {
+    if (!isActive || !isRunning) return
+    cameraRef.current.controller.setTorchMode(isTorchOn ? 'on' : 'off').catch(ignoreControlError)
+  }, [isActive, isRunning, isTorchOn])
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0 && layout.height > 0) setViewAspectRatio(layout.width / layout.height)
+  }
+
+  function handleStarted() {
+    setIsRunning(true)
+    onStarted({ hasTorch: cameraRef.current.controller.device.hasTorch })
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      <Camera
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        device="back"
+        isActive={isActive}
+        // Earlier outputs take priority when iOS chooses the sensor format.
+        outputs={[photoOutput, frameOutput]}
+        orientationSource="interface"
+        resizeMode="cover"
+        // Android's default SurfaceView does not move or clip with the tab pager.
+        implementationMode="compatible"
+        allowHapticsAndSystemSoundsPlayback
+        onStarted={handleStarted}
+        onStopped={() => setIsRunning(false)}
+        onError={onError}
+      />
+    </View>
+  )
+}

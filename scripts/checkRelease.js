@@ -26,7 +26,8 @@ function runCli(command, options = {}) {
   const cliPath = path.join(ROOT, 'node_modules/react-native/cli.js')
   return execFileSync(process.execPath, [cliPath, command, ...flags], {
     cwd: ROOT,
-    encoding: 'utf8'
+    encoding: 'utf8',
+    stdio: 'pipe'
   })
 }
 
@@ -78,9 +79,14 @@ function checkCodegen() {
   console.log('codegen: generated for both platforms')
 }
 
-validateUploadBaseUrl(uploadBaseUrl, { isRelease: true })
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true })
-checkAutolinking()
-checkCodegen()
-checkBundle('android')
-checkBundle('ios')
+try {
+  validateUploadBaseUrl(uploadBaseUrl, { isRelease: true })
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true })
+  checkAutolinking()
+  checkCodegen()
+  checkBundle('android')
+  checkBundle('ios')
+} catch (error) {
+  console.error(error.message)
+  process.exitCode = 1
+}

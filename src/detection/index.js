@@ -1,0 +1,5 @@
+export { computeIou } from './boxes'
+export { createConfidenceTracker } from './confidenceTracker'
+export { decodeOutputs } from './decoding'
+export { MODEL_INPUT_SHAPES, MODEL_VERSION } from './model'
+export { createSampler, sampleFrame } from './sampling'

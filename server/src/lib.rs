@@ -2,12 +2,12 @@
 
 pub mod config;
 pub mod database;
-pub mod error;
-pub mod http;
+mod error;
+mod http;
 pub mod jpeg;
 pub mod limits;
 mod maintenance;
 pub mod openapi;
 mod quota;
 pub mod server;
-pub mod storage;
+mod storage;

@@ -91,14 +91,15 @@ impl Storage {
         let partial_directory = self.partial_directory.clone();
         let cutoff = SystemTime::now() - max_age;
         spawn_blocking(move || {
-            for entry in fs::read_dir(partial_directory)? {
+            for entry in fs::read_dir(&partial_directory)? {
                 match remove_file_older_than(&entry?.path(), cutoff) {
                     // Its request finished, or another instance removed it.
                     Err(error) if error.kind() == io::ErrorKind::NotFound => {}
                     result => result?,
                 }
             }
-            Ok(())
+            // Refused uploads also update this directory's modification time.
+            erase_timestamps(&File::open(partial_directory)?)
         })
         .await?
     }

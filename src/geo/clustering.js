@@ -1,12 +1,7 @@
 import { groupBy } from '../tools/collections'
 import { createDisjointSets } from './disjointSets'
-import {
-  createSpatialIndex,
-  getChildren,
-  getMaxSquaredChord,
-  getMinSquaredChord,
-  getSquaredChord
-} from './spatialIndex'
+import { getChildren, getMaxSquaredChord, getMinSquaredChord } from './kdTree'
+import { createSpatialIndex, getChordM } from './spatialIndex'
 
 /**
  * Single-linkage clustering: two points share a group when a chain of points connects them with no
@@ -16,8 +11,7 @@ import {
  * merged without comparing pairs. This keeps dense input from taking quadratic time.
  */
 export function clusterPoints(points, radiusM) {
-  if (points.length === 0) return []
-  const squaredRadius = getSquaredChord(radiusM)
+  const squaredRadius = getChordM(radiusM) ** 2
   const { findRoot, mergeSets } = createDisjointSets(points.length)
 
   function linkWithinNode(node) {
@@ -47,6 +41,8 @@ export function clusterPoints(points, radiusM) {
     for (const child of getChildren(larger)) linkBetweenNodes(child, smaller)
   }
 
-  linkWithinNode(createSpatialIndex(points))
+  const spatialIndex = createSpatialIndex(points, radiusM)
+  spatialIndex.forEachCell(linkWithinNode)
+  spatialIndex.forEachAdjacentPair(linkBetweenNodes)
   return [...groupBy(points, (_, index) => findRoot(index)).values()]
 }

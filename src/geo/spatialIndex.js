@@ -1,86 +1,58 @@
+import { groupBy } from '../tools/collections'
 import { toRadians } from './angles'
 import { EARTH_RADIUS_M } from './distance'
+import { createNode } from './kdTree'
 
-// A k-d tree over Earth-centered Cartesian coordinates in meters, which have no discontinuity at
-// the antimeridian or the poles. Chord length increases with haversine distance, so comparing
-// chords is exact. A node is split only when a query asks for its children.
+// Entries have Earth-centered Cartesian coordinates in meters, which have no discontinuity at the
+// antimeridian or the poles. Chord length increases with haversine distance, so comparing chords is
+// exact.
 
-function createNode(entries) {
-  let { x: minX, y: minY, z: minZ } = entries[0]
-  let { x: maxX, y: maxY, z: maxZ } = entries[0]
-  for (let index = 1; index < entries.length; index++) {
-    const { x, y, z } = entries[index]
-    if (x < minX) minX = x
-    else if (x > maxX) maxX = x
-    if (y < minY) minY = y
-    else if (y > maxY) maxY = y
-    if (z < minZ) minZ = z
-    else if (z > maxZ) maxZ = z
-  }
+const HASH_MASK = 2 ** 30 - 1
+
+// The hash is linear, so a neighbor's hash is the cell's hash plus a constant. A collision only
+// puts distant entries in one tree, which separates them.
+const hashCell = (x, y, z) => (x + y * 1021 + z * 1_048_573) & HASH_MASK
+
+// One of each two opposite directions to the 26 neighbors, so that a pair is visited once.
+const STEPS = [-1, 0, 1]
+const NEIGHBOR_OFFSETS = STEPS.flatMap(z =>
+  STEPS.flatMap(y => STEPS.map(x => hashCell(x, y, z)))
+).slice(14)
+
+/** Returns the chord that subtends a surface distance. */
+export const getChordM = distanceM =>
+  2 * EARTH_RADIUS_M * Math.sin(distanceM / (2 * EARTH_RADIUS_M))
+
+function createEntry({ lat, lon }, index) {
+  const latRadians = toRadians(lat)
+  const lonRadians = toRadians(lon)
+  const axisDistanceM = EARTH_RADIUS_M * Math.cos(latRadians)
   return {
-    entries,
-    min: { x: minX, y: minY, z: minZ },
-    max: { x: maxX, y: maxY, z: maxZ },
-    squaredDiagonal: (maxX - minX) ** 2 + (maxY - minY) ** 2 + (maxZ - minZ) ** 2,
-    children: null
+    index,
+    x: axisDistanceM * Math.cos(lonRadians),
+    y: axisDistanceM * Math.sin(lonRadians),
+    z: EARTH_RADIUS_M * Math.sin(latRadians)
   }
 }
 
-function getLongestAxis({ min, max }) {
-  const axis = max.x - min.x >= max.y - min.y ? 'x' : 'y'
-  return max[axis] - min[axis] >= max.z - min.z ? axis : 'z'
-}
+/**
+ * Builds a hashed grid with a k-d tree in each occupied cell. Two points within `cellSizeM` of each
+ * other are in the same cell or in adjacent ones. An entry's `index` refers to `points`.
+ */
+export function createSpatialIndex(points, cellSizeM) {
+  const cells = groupBy(points.map(createEntry), ({ x, y, z }) =>
+    hashCell(Math.floor(x / cellSizeM), Math.floor(y / cellSizeM), Math.floor(z / cellSizeM))
+  )
+  cells.forEach((entries, hash) => cells.set(hash, createNode(entries)))
 
-/** Returns the root node for a non-empty array of points. An entry's `index` refers to `points`. */
-export function createSpatialIndex(points) {
-  const entries = points.map(({ lat, lon }, index) => {
-    const axisDistanceM = EARTH_RADIUS_M * Math.cos(toRadians(lat))
-    return {
-      index,
-      x: axisDistanceM * Math.cos(toRadians(lon)),
-      y: axisDistanceM * Math.sin(toRadians(lon)),
-      z: EARTH_RADIUS_M * Math.sin(toRadians(lat))
-    }
-  })
-  return createNode(entries)
-}
-
-/** Returns the two halves of a node whose `squaredDiagonal` is greater than 0. */
-export function getChildren(node) {
-  if (node.children) return node.children
-  const axis = getLongestAxis(node)
-  const max = node.max[axis]
-  const midpoint = (node.min[axis] + max) / 2
-  const lowerEntries = []
-  const upperEntries = []
-  for (const entry of node.entries) {
-    // The midpoint of two adjacent floating-point values can round to `max`.
-    if (entry[axis] > midpoint || entry[axis] === max) upperEntries.push(entry)
-    else lowerEntries.push(entry)
+  return {
+    forEachCell: visitCell => cells.forEach(cell => visitCell(cell)),
+    forEachAdjacentPair: visitPair =>
+      cells.forEach((cell, hash) => {
+        for (const offset of NEIGHBOR_OFFSETS) {
+          const neighbor = cells.get((hash + offset) & HASH_MASK)
+          if (neighbor) visitPair(cell, neighbor)
+        }
+      })
   }
-  node.children = [createNode(lowerEntries), createNode(upperEntries)]
-  return node.children
-}
-
-/** Returns the squared chord that subtends a surface distance. */
-export function getSquaredChord(distanceM) {
-  return (2 * EARTH_RADIUS_M * Math.sin(distanceM / (2 * EARTH_RADIUS_M))) ** 2
-}
-
-/** Returns a lower bound of the squared chord between an entry of `a` and an entry of `b`. */
-export function getMinSquaredChord(a, b) {
-  return (
-    Math.max(0, a.min.x - b.max.x, b.min.x - a.max.x) ** 2 +
-    Math.max(0, a.min.y - b.max.y, b.min.y - a.max.y) ** 2 +
-    Math.max(0, a.min.z - b.max.z, b.min.z - a.max.z) ** 2
-  )
-}
-
-/** Returns an upper bound of the squared chord between an entry of `a` and an entry of `b`. */
-export function getMaxSquaredChord(a, b) {
-  return (
-    Math.max(a.max.x - b.min.x, b.max.x - a.min.x) ** 2 +
-    Math.max(a.max.y - b.min.y, b.max.y - a.min.y) ** 2 +
-    Math.max(a.max.z - b.min.z, b.max.z - a.min.z) ** 2
-  )
 }

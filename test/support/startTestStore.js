@@ -7,11 +7,10 @@ import {
   watchPosition
 } from '../../src/store'
 import { createFakeServices, DEFAULT_POSITION } from './createFakeServices'
-
-const METERS_PER_DEGREE = 111195.08
+import { offsetPosition } from './positions'
 
 /** Returns the position `northM` meters north of DEFAULT_POSITION. */
-export const getPositionAt = northM => ({ lat: DEFAULT_POSITION.lat + northM / METERS_PER_DEGREE })
+export const getPositionAt = northM => offsetPosition(DEFAULT_POSITION, northM)
 
 /** A store over fake services, with shortcuts for common user actions. It is not started. */
 export function createTestStore(services = createFakeServices()) {
@@ -34,6 +33,17 @@ export function createTestStore(services = createFakeServices()) {
     capture,
     select: (selector, ...parameters) => selector(getState(), ...parameters),
     stop: () => dispatch(stopApp()),
+    /** Resolves once `predicate(state)` is true. */
+    waitUntil: predicate =>
+      new Promise(resolve => {
+        const checkState = () => {
+          if (!predicate(getState())) return
+          unsubscribe()
+          resolve()
+        }
+        const unsubscribe = store.subscribe(checkState)
+        checkState()
+      }),
     pinAt(northM, fields) {
       moveTo(northM, fields)
       return dispatch(pinSpot())
@@ -59,4 +69,30 @@ export async function startTestStore(options) {
   const app = createTestStore(createFakeServices(options))
   await app.dispatch(startApp())
   return app
+}
+
+/**
+ * Resolves to a test store whose settings have loaded and whose log has not. Its `finishLoading`
+ * resumes the load and resolves when it is complete.
+ */
+export async function startLoadingTestStore(options) {
+  const app = createTestStore(createFakeServices(options))
+  let resumeLoad
+  const loadPaused = new Promise(resolvePaused => {
+    app.services.faults.setInterceptor(operation => {
+      if (operation !== 'storage.getAllKeys') return undefined
+      resolvePaused()
+      return new Promise(resolve => (resumeLoad = resolve))
+    })
+  })
+  const pendingStart = app.dispatch(startApp())
+  await loadPaused
+  app.services.faults.clear()
+  return {
+    ...app,
+    finishLoading() {
+      resumeLoad()
+      return pendingStart
+    }
+  }
 }

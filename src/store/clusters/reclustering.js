@@ -36,7 +36,7 @@ function chooseSuccessors(sources) {
  * records, and the typed names of the clusters that it removes.
  */
 export function planReclustering(log, radiusM) {
-  const oldClusters = Object.values(log.clusters).sort(compareByNumber)
+  const oldClusters = Object.values(log.clusters)
   const groups = clusterPoints(Object.values(log.spots).sort(compareByNumber), radiusM)
   const sources = groups.map(group => findMainSource(log, group))
   const successors = chooseSuccessors(sources)
@@ -55,7 +55,9 @@ export function planReclustering(log, radiusM) {
     }
   }
 
-  const removedClusters = oldClusters.filter(cluster => !successors.has(cluster))
+  const removedClusters = oldClusters
+    .filter(cluster => !successors.has(cluster))
+    .sort(compareByNumber)
   for (const cluster of removedClusters) changes.clusters[cluster.id] = null
   return { changes, lostNames: removedClusters.map(cluster => cluster.name).filter(Boolean) }
 }

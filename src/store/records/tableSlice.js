@@ -18,7 +18,7 @@ export function createTableSlice(name) {
     extraReducers: builder =>
       builder
         .addCase(changesCommitted, (state, { payload: changes }) => {
-          if (!changes[name]) return state
+          if (Object.keys(changes[name] ?? {}).length === 0) return state
           const table = { ...original(state) }
           applyTableChanges(table, freeze(changes[name], true))
           return freeze(table)

@@ -13,7 +13,7 @@ use uuid::Uuid;
 use crate::{jpeg::Dimensions, storage::PartialFile};
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
-const MAX_CONNECTIONS: u32 = 10;
+const MAX_CONNECTIONS: u32 = 16;
 
 /// Applies the embedded migrations to `database_url` and returns a pool for it.
 pub async fn connect_and_migrate(database_url: &str) -> anyhow::Result<PgPool> {

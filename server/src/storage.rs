@@ -2,15 +2,22 @@
 
 use std::{
     fs::{self, File, FileTimes},
-    io::{self, Write},
+    io,
+    os::unix::fs::MetadataExt,
     path::{Path, PathBuf},
-    time::{Duration, SystemTime},
+    sync::Arc,
+    time::{Duration, SystemTime, UNIX_EPOCH},
 };
 
-use axum::body::Bytes;
 use sha2::{Digest, Sha256};
-use tempfile::NamedTempFile;
-use tokio::{sync::mpsc, task::spawn_blocking};
+use tempfile::{NamedTempFile, TempPath};
+use tokio::{
+    io::{AsyncWriteExt, BufWriter},
+    task::spawn_blocking,
+};
+
+/// Each write is a task on the blocking pool, so network chunks are batched to this size.
+const WRITE_BUFFER_BYTES: usize = 128 * 1024;
 
 #[derive(Clone)]
 pub struct Storage {
@@ -18,9 +25,18 @@ pub struct Storage {
     partial_directory: PathBuf,
 }
 
-/// A file in the partial directory. Dropping it deletes the file.
+/// Hashes and writes a file in the partial directory. Dropping it deletes the file.
+pub struct PartialFileWriter {
+    writer: BufWriter<tokio::fs::File>,
+    path: TempPath,
+    hasher: Sha256,
+    byte_count: u64,
+}
+
+/// A fully written file in the partial directory. Dropping it deletes the file.
 pub struct PartialFile {
-    file: NamedTempFile,
+    file: Arc<File>,
+    path: TempPath,
     pub sha256: String,
     pub byte_count: u64,
 }
@@ -39,43 +55,28 @@ impl Storage {
         Ok(storage)
     }
 
-    /// Hashes `chunks` and writes them to a new partial file until the channel closes. One blocking
-    /// task handles the whole file, so that this work overlaps with reading from the network.
-    pub async fn write_partial_file(
-        &self,
-        mut chunks: mpsc::Receiver<Bytes>,
-    ) -> io::Result<PartialFile> {
+    pub async fn create_partial_file(&self) -> io::Result<PartialFileWriter> {
         let partial_directory = self.partial_directory.clone();
-        spawn_blocking(move || {
-            let mut file = NamedTempFile::new_in(partial_directory)?;
-            let mut hasher = Sha256::new();
-            let mut byte_count = 0;
-            while let Some(chunk) = chunks.blocking_recv() {
-                hasher.update(&chunk);
-                file.write_all(&chunk)?;
-                byte_count += chunk.len() as u64;
-            }
-            Ok(PartialFile {
-                file,
-                sha256: hex::encode(hasher.finalize()),
-                byte_count,
-            })
+        let (file, path) = spawn_blocking(|| NamedTempFile::new_in(partial_directory))
+            .await??
+            .into_parts();
+        Ok(PartialFileWriter {
+            writer: BufWriter::with_capacity(WRITE_BUFFER_BYTES, file.into()),
+            path,
+            hasher: Sha256::new(),
+            byte_count: 0,
         })
-        .await?
     }
 
-    /// Moves `partial` to the image directory, durably. It replaces any file with the same hash,
-    /// so a repeated upload restores a lost or damaged file.
+    /// Moves `partial`, which must be synced, to the image directory and syncs that directory. It
+    /// replaces any file with the same hash, so a repeated upload restores a lost or damaged file.
     pub async fn persist_file(&self, partial: PartialFile) -> io::Result<()> {
         let storage = self.clone();
         spawn_blocking(move || {
-            let image_path = storage
-                .image_directory
-                .join(format!("{}.jpg", partial.sha256));
-            partial.file.as_file().sync_all()?;
-            // Not before the sync: `remove_partial_files` would see the file as abandoned.
-            erase_timestamps(partial.file.as_file())?;
-            partial.file.persist(image_path)?;
+            let file_name = format!("{}.jpg", partial.sha256);
+            partial
+                .path
+                .persist(storage.image_directory.join(file_name))?;
 
             erase_timestamps(&File::open(&storage.partial_directory)?)?;
             let image_directory = File::open(&storage.image_directory)?;
@@ -105,9 +106,44 @@ impl Storage {
     }
 }
 
+impl PartialFileWriter {
+    pub async fn write_chunk(&mut self, chunk: &[u8]) -> io::Result<()> {
+        self.hasher.update(chunk);
+        self.byte_count += chunk.len() as u64;
+        self.writer.write_all(chunk).await
+    }
+
+    pub async fn finish(mut self) -> io::Result<PartialFile> {
+        self.writer.flush().await?;
+        Ok(PartialFile {
+            file: Arc::new(self.writer.into_inner().into_std().await),
+            path: self.path,
+            sha256: hex::encode(self.hasher.finalize()),
+            byte_count: self.byte_count,
+        })
+    }
+}
+
+impl PartialFile {
+    /// Erases the file's timestamps and syncs it to disk.
+    pub async fn sync(&self) -> io::Result<()> {
+        let file = self.file.clone();
+        spawn_blocking(move || {
+            erase_timestamps(&file)?;
+            file.sync_all()
+        })
+        .await?
+    }
+}
+
 fn remove_file_older_than(path: &Path, cutoff: SystemTime) -> io::Result<()> {
     let metadata = fs::symlink_metadata(path)?;
-    if metadata.is_file() && metadata.modified()? < cutoff {
+    let written_at = match metadata.modified()? {
+        // The file is synced but not yet moved. Erasing its timestamps updated its change time.
+        UNIX_EPOCH => UNIX_EPOCH + Duration::from_secs(metadata.ctime().cast_unsigned()),
+        modified_at => modified_at,
+    };
+    if metadata.is_file() && written_at < cutoff {
         fs::remove_file(path)?;
     }
     Ok(())
@@ -117,7 +153,7 @@ fn remove_file_older_than(path: &Path, cutoff: SystemTime) -> io::Result<()> {
 fn erase_timestamps(file: &File) -> io::Result<()> {
     file.set_times(
         FileTimes::new()
-            .set_accessed(SystemTime::UNIX_EPOCH)
-            .set_modified(SystemTime::UNIX_EPOCH),
+            .set_accessed(UNIX_EPOCH)
+            .set_modified(UNIX_EPOCH),
     )
 }

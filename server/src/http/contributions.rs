@@ -50,8 +50,13 @@ pub async fn create_contribution(
 
     // Inserting first keeps files from accumulating while the database is down. Committing last
     // ensures that every row has its file.
-    let mut transaction = state.pool.begin().await?;
-    let is_new = database::insert_contribution(&mut transaction, &file, dimensions).await?;
+    let (sync_result, insert_result) = tokio::join!(file.sync(), async {
+        let mut transaction = state.pool.begin().await?;
+        let is_new = database::insert_contribution(&mut transaction, &file, dimensions).await?;
+        Ok::<_, sqlx::Error>((transaction, is_new))
+    });
+    sync_result?;
+    let (transaction, is_new) = insert_result?;
     if is_new && !state.quota.reserve_bytes(file.byte_count) {
         return Err(ApiError::QuotaExceeded);
     }

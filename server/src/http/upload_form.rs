@@ -1,11 +1,9 @@
 //! The multipart body of `POST /contributions`.
 
 use axum::{
-    body::Bytes,
-    extract::{FromRequest, Multipart, Request},
+    extract::{FromRequest, Multipart, Request, multipart::Field},
     http::{HeaderMap, header::CONTENT_LENGTH},
 };
-use tokio::sync::mpsc;
 use utoipa::ToSchema;
 
 use crate::{
@@ -14,9 +12,6 @@ use crate::{
     limits::{MAX_IMAGE_BYTES, MAX_REQUEST_BYTES},
     storage::{PartialFile, Storage},
 };
-
-/// Chunks buffered between the network and the file writer.
-const CHUNK_CHANNEL_CAPACITY: usize = 4;
 
 /// A form with exactly one field.
 #[derive(ToSchema)]
@@ -46,44 +41,40 @@ impl<S: Send + Sync> FromRequest<S> for UploadForm {
 impl UploadForm {
     /// Streams the image to a partial file in `storage`, and stops at the first invalid byte.
     pub async fn receive_image(
-        self,
+        mut self,
         storage: &Storage,
     ) -> Result<(PartialFile, Dimensions), ApiError> {
-        let (sender, receiver) = mpsc::channel(CHUNK_CHANNEL_CAPACITY);
-        // Waiting for both ensures that the file of a refused image is deleted before the response.
-        let (file, dimensions) = tokio::join!(
-            storage.write_partial_file(receiver),
-            self.read_image(sender)
-        );
-        Ok((file?, dimensions?))
-    }
-
-    async fn read_image(mut self, sender: mpsc::Sender<Bytes>) -> Result<Dimensions, ApiError> {
         let field = self.multipart.next_field().await?;
-        let mut field = field.ok_or(ApiError::MissingImage)?;
+        let field = field.ok_or(ApiError::MissingImage)?;
         if field.name() != Some("image") {
             return Err(ApiError::UnexpectedField);
         }
-
-        let mut validator = JpegValidator::default();
-        let mut byte_count = 0;
-        while let Some(chunk) = field.chunk().await? {
-            byte_count += chunk.len();
-            if byte_count > MAX_IMAGE_BYTES {
-                return Err(ApiError::TooManyBytes);
-            }
-            validator.update(&chunk)?;
-            // The channel closes only if the writer failed, and `receive_image` reports that error.
-            sender.send(chunk).await.map_err(|_| ApiError::Internal)?;
-        }
-        let dimensions = validator.finish()?;
-        drop(field);
+        let image = write_image(field, storage).await?;
 
         match self.multipart.next_field().await? {
             Some(_) => Err(ApiError::UnexpectedField),
-            None => Ok(dimensions),
+            None => Ok(image),
         }
     }
+}
+
+async fn write_image(
+    mut field: Field<'_>,
+    storage: &Storage,
+) -> Result<(PartialFile, Dimensions), ApiError> {
+    let mut writer = storage.create_partial_file().await?;
+    let mut validator = JpegValidator::default();
+    let mut byte_count = 0;
+    while let Some(chunk) = field.chunk().await? {
+        byte_count += chunk.len();
+        if byte_count > MAX_IMAGE_BYTES {
+            return Err(ApiError::TooManyBytes);
+        }
+        validator.update(&chunk)?;
+        writer.write_chunk(&chunk).await?;
+    }
+    let dimensions = validator.finish()?;
+    Ok((writer.finish().await?, dimensions))
 }
 
 fn get_content_length(headers: &HeaderMap) -> Option<usize> {

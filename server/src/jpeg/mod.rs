@@ -26,7 +26,9 @@ pub enum JpegError {
     Malformed(&'static str),
     #[error("the JPEG is unsupported: {0}")]
     Unsupported(&'static str),
-    #[error("the JPEG has metadata in its {segment_name} segment; only a JFIF APP0 is allowed")]
+    #[error(
+        "the JPEG has metadata in its {segment_name} segment; only a plain JFIF APP0 is allowed"
+    )]
     Metadata { segment_name: String },
     #[error("the JPEG has trailing bytes after its EOI marker")]
     TrailingBytes,

@@ -103,7 +103,7 @@ impl JpegValidator {
 
     fn parse_segment(&mut self, code: u8, payload: &[u8]) -> Result<(), JpegError> {
         match code {
-            marker::APP0 if payload.starts_with(b"JFIF\0") => Ok(()),
+            marker::APP0 if is_plain_jfif_header(payload) => Ok(()),
             marker::APP0..=marker::APP15 => Err(JpegError::Metadata {
                 segment_name: format!("APP{}", code - marker::APP0),
             }),
@@ -166,6 +166,11 @@ impl JpegValidator {
             _ => Err(JpegError::Incomplete("EOI precedes the last scan")),
         }
     }
+}
+
+/// The header's fields take 14 bytes. A longer payload carries a thumbnail or other data.
+fn is_plain_jfif_header(payload: &[u8]) -> bool {
+    payload.len() == 14 && payload.starts_with(b"JFIF\0")
 }
 
 fn check_signature(signature: &[u8]) -> Result<(), JpegError> {

@@ -72,6 +72,17 @@ fn refuses_a_jfif_extension_segment() {
 }
 
 #[test]
+fn refuses_a_jfif_header_with_a_thumbnail() {
+    let payload = b"JFIF\0\x01\x01\0\0\x01\0\x01\x01\x01RGB";
+    let jpeg = insert_segment(&remove_segment(&create_jpeg(0), APP0), 2, APP0, payload);
+
+    assert!(matches!(
+        validate_jpeg(&jpeg),
+        Err(JpegError::Metadata { .. })
+    ));
+}
+
+#[test]
 fn refuses_a_file_with_only_start_and_end_markers() {
     let result = validate_jpeg(&[0xFF, 0xD8, 0xFF, 0xD9]);
 

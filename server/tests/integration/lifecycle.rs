@@ -19,12 +19,12 @@ use crate::support::{
     images::create_jpeg, wait_until,
 };
 
-fn create_partial_file(storage_directory: &Path, name: &str, age: Duration) -> PathBuf {
+fn create_partial_file(storage_directory: &Path, name: &str, modified_at: SystemTime) -> PathBuf {
     let partial_directory = storage_directory.join("partial");
     fs::create_dir_all(&partial_directory).unwrap();
     let path = partial_directory.join(name);
     let file = File::create(&path).unwrap();
-    file.set_modified(SystemTime::now() - age).unwrap();
+    file.set_modified(modified_at).unwrap();
     path
 }
 
@@ -109,8 +109,14 @@ async fn exits_cleanly_on_sigint(pool: PgPool) {
 #[sqlx::test]
 async fn startup_removes_only_partial_files_older_than_the_request_timeout(pool: PgPool) {
     let directory = TempDir::new().unwrap();
-    create_partial_file(directory.path(), "abandoned", Duration::from_secs(700));
-    let recent_path = create_partial_file(directory.path(), "recent", Duration::from_secs(200));
+    let now = SystemTime::now();
+    create_partial_file(
+        directory.path(),
+        "abandoned",
+        now - Duration::from_secs(700),
+    );
+    let recent_path =
+        create_partial_file(directory.path(), "recent", now - Duration::from_secs(200));
     let mut command = Command::new(SERVER_BINARY);
     command.arg("--request-timeout-seconds=600");
 
@@ -120,10 +126,21 @@ async fn startup_removes_only_partial_files_older_than_the_request_timeout(pool:
 }
 
 #[sqlx::test]
+async fn startup_keeps_a_recent_partial_file_whose_timestamps_are_erased(pool: PgPool) {
+    let directory = TempDir::new().unwrap();
+    let path = create_partial_file(directory.path(), "synced", SystemTime::UNIX_EPOCH);
+
+    let server =
+        TestServer::start_with_command(&pool, Command::new(SERVER_BINARY), directory).await;
+
+    assert_eq!(server.list_files("partial"), [path]);
+}
+
+#[sqlx::test]
 async fn removes_abandoned_partial_files_while_running(pool: PgPool) {
     let server = TestServer::start_with_arguments(&pool, &["--request-timeout-seconds=1"]).await;
 
-    let path = create_partial_file(server.directory.path(), "abandoned", Duration::ZERO);
+    let path = create_partial_file(server.directory.path(), "abandoned", SystemTime::now());
 
     wait_until(async || !path.exists()).await;
 }

@@ -1,0 +1,8 @@
+export { useIsScreenActive } from './useIsScreenActive'
+export { useKeepAwake } from './useKeepAwake'
+export { useOrientation } from './useOrientation'
+export { usePermissionAction } from './usePermissionAction'
+export { usePositionWatch } from './usePositionWatch'
+export { useReportingDispatch } from './useReportingDispatch'
+export { ServicesContext, useServices } from './useServices'
+export { useUnits } from './useUnits'

@@ -1,0 +1,4 @@
+export * from './formatDate'
+export * from './formatDistance'
+export * from './formatLabels'
+export { i18n } from './i18n'

@@ -1,0 +1,66 @@
+// Yellow means a detection and nothing else. The camera colors do not follow the color scheme.
+const sharedColors = {
+  detection: '#FFD44D',
+  onDetection: '#241A00',
+  cameraBackground: '#0E1410',
+  cameraScrim: 'rgba(14, 20, 16, 0.85)',
+  cameraControl: '#39403A',
+  cameraTrack: '#5B635A',
+  onCamera: '#FFFFFF',
+  onHeader: '#FFFFFF',
+  onHeaderVariant: '#CFE6D3',
+  backdrop: 'rgba(6, 10, 7, 0.6)',
+  transparent: 'transparent'
+}
+
+export const lightPalette = {
+  ...sharedColors,
+  header: '#1B4D2E',
+  primary: '#23613A',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#D6EBD8',
+  onPrimaryContainer: '#12391F',
+  surface: '#FBFAF5',
+  surfaceContainer: '#EFEFE6',
+  surfaceDialog: '#FBFAF5',
+  onSurface: '#1A1D19',
+  onSurfaceVariant: '#535A51',
+  outline: '#72796F',
+  outlineVariant: '#DDDFD5',
+  neutralContainer: '#E3E4DA',
+  onNeutralContainer: '#40463E',
+  infoContainer: '#D8E6F7',
+  onInfoContainer: '#173B63',
+  warningContainer: '#F1DFCB',
+  onWarningContainer: '#583412',
+  error: '#A3231B',
+  onError: '#FFFFFF',
+  errorContainer: '#FBDEDA',
+  onErrorContainer: '#7C1710'
+}
+
+export const darkPalette = {
+  ...sharedColors,
+  header: '#16281C',
+  primary: '#9FD8AB',
+  onPrimary: '#0B3219',
+  primaryContainer: '#23452F',
+  onPrimaryContainer: '#CDEBD2',
+  surface: '#111511',
+  surfaceContainer: '#1C221C',
+  surfaceDialog: '#232A23',
+  onSurface: '#E4E7DF',
+  onSurfaceVariant: '#AEB6AA',
+  outline: '#899185',
+  outlineVariant: '#303730',
+  neutralContainer: '#333A33',
+  onNeutralContainer: '#D2D8CD',
+  infoContainer: '#1F3852',
+  onInfoContainer: '#CCE1FA',
+  warningContainer: '#47321C',
+  onWarningContainer: '#F3DBBF',
+  error: '#FFB4AA',
+  onError: '#5C0E08',
+  errorContainer: '#54201B',
+  onErrorContainer: '#FFDAD5'
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { exceedsLimit, TextField } from '../TextField'
+import { ConfirmDialog } from './ConfirmDialog'
+import { DiscardDialog } from './DiscardDialog'
+
+/** Edits one text in a draft, and passes it to `onSave`. Other props go to the `TextField`. */
+export function TextDialog({ title, initialValue, limit, onSave, onClose, ...fieldProps }) {
+  const { t } = useTranslation()
+  const [draft, setDraft] = useState(initialValue)
+  const [isDiscarding, setIsDiscarding] = useState(false)
+
+  if (isDiscarding) {
+    return <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsDiscarding(false)} />
+  }
+  return (
+    <ConfirmDialog
+      title={title}
+      confirmLabel={t('common.save')}
+      isConfirmDisabled={exceedsLimit(draft, limit)}
+      onConfirm={() => onSave(draft.trim())}
+      onCancel={draft === initialValue ? onClose : () => setIsDiscarding(true)}
+      onClose={onClose}
+    >
+      <TextField autoFocus value={draft} onChangeText={setDraft} limit={limit} {...fieldProps} />
+    </ConfirmDialog>
+  )
+}

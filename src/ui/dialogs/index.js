@@ -1,0 +1,5 @@
+export { ConfirmDialog } from './ConfirmDialog'
+export { Dialog } from './Dialog'
+export { DiscardDialog } from './DiscardDialog'
+export { RadioDialog } from './RadioDialog'
+export { TextDialog } from './TextDialog'

@@ -1,0 +1,2 @@
+export { ToastOutlet } from './ToastOutlet'
+export { ToastProvider, useSetToast } from './ToastProvider'

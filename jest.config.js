@@ -41,7 +41,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testRegex: '\\.spec\\.jsx?$',
       testPathIgnorePatterns: [...NODE_TEST_DIRECTORIES, BROWSER_TEST_DIRECTORY],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['<rootDir>/test/support/setupRendering.js'],
       moduleNameMapper: { '^react-native-worklets$': 'react-native-worklets/lib/module/mock' }
     },
     {

@@ -1,0 +1,2 @@
+export { DATA_SETS } from './dataSets'
+export { loadDataSet } from './loadDataSet'

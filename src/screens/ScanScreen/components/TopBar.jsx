@@ -1,0 +1,38 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useStyles } from '../../../styles'
+import { ConfidenceMeter } from './ConfidenceMeter'
+import { GpsBadge } from './GpsBadge'
+
+export function TopBar({ feed, status }) {
+  const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  return (
+    <>
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      <View style={styles.bar}>
+        <ConfidenceMeter feed={feed} status={status} style={[styles.card, styles.meter]} />
+        <GpsBadge style={styles.card} />
+      </View>
+    </>
+  )
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  statusBarScrim: { backgroundColor: colors.cameraScrim },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.one,
+    padding: spacing.oneAndHalf,
+    pointerEvents: 'none'
+  },
+  card: {
+    paddingHorizontal: spacing.oneAndHalf,
+    paddingVertical: spacing.one,
+    borderRadius: spacing.two,
+    backgroundColor: colors.cameraScrim
+  },
+  meter: { flex: 1 }
+})

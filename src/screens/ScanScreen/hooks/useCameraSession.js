@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectPermissions } from '../../../store'
+
+const INITIAL_SESSION = { cameraStatus: 'starting', detectorStatus: 'loading', hasTorch: true }
+
+function getScanStatus(isPermitted, { cameraStatus, detectorStatus }) {
+  if (!isPermitted) return 'cameraDenied'
+  if (cameraStatus === 'failed') return 'cameraFailed'
+  if (detectorStatus === 'unavailable') return 'detectorUnavailable'
+  return cameraStatus === 'running' && detectorStatus === 'ready' ? 'scanning' : 'loading'
+}
+
+/**
+ * Tracks the camera, its torch and the detector. `status` is `'cameraDenied'`, `'cameraFailed'`,
+ * `'detectorUnavailable'`, `'loading'` or `'scanning'`. `restart` changes `previewKey`, which
+ * remounts the preview and so reloads the model.
+ */
+export function useCameraSession(isActive) {
+  const isPermitted = useSelector(state => selectPermissions(state).camera === 'granted')
+  const [session, setSession] = useState(INITIAL_SESSION)
+  const [previewKey, setPreviewKey] = useState(0)
+  const [isTorchOn, setIsTorchOn] = useState(false)
+
+  useEffect(() => {
+    if (!isActive) setIsTorchOn(false)
+  }, [isActive])
+
+  const update = useCallback(changes => setSession(current => ({ ...current, ...changes })), [])
+  const onStarted = useCallback(
+    ({ hasTorch }) => update({ cameraStatus: 'running', hasTorch }),
+    [update]
+  )
+  const onError = useCallback(() => update({ cameraStatus: 'failed' }), [update])
+  const onDetectorStatus = useCallback(detectorStatus => update({ detectorStatus }), [update])
+
+  function restart() {
+    setSession(INITIAL_SESSION)
+    setIsTorchOn(false)
+    setPreviewKey(key => key + 1)
+  }
+
+  const isCameraRunning = isPermitted && session.cameraStatus === 'running'
+  return {
+    status: getScanStatus(isPermitted, session),
+    hasPreview: isPermitted && session.cameraStatus !== 'failed',
+    isCameraRunning,
+    hasTorch: session.hasTorch,
+    isTorchOn: isTorchOn && isCameraRunning,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    previewKey,
+    previewCallbacks: { onStarted, onError, onDetectorStatus },
+    restart
+  }
+}

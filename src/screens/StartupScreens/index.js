@@ -1,0 +1,2 @@
+export { StartupGate } from './StartupGate'
+export { UnexpectedErrorScreen } from './UnexpectedErrorScreen'

@@ -1,0 +1,1 @@
+"""Turns dataset photos into randomized camera frames with labels."""

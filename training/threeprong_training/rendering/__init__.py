@@ -1,0 +1,1 @@
+"""Procedural plants and leaf litter, drawn without third-party pixels."""

@@ -32,3 +32,7 @@ export function updateDevice(page, changes) {
 export function getDeviceState(page) {
   return page.evaluate(() => window.device.getState())
 }
+
+export function enterText(page, label, text) {
+  return getPhone(page).getByRole('textbox', { name: label }).fill(text)
+}

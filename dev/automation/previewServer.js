@@ -32,7 +32,8 @@ export async function waitForOutput(stream, pattern) {
 /** Serves a built preview on a free loopback port. `apiAddress` is the server's host and port. */
 export async function servePreview({ buildDirectory = DEFAULT_BUILD_DIRECTORY, apiAddress } = {}) {
   const options = ['--outDir', buildDirectory, '--host', '127.0.0.1', '--port', '0']
-  const child = spawn(VITE_PATH, ['preview', ...CONFIG_ARGUMENTS, ...options], {
+  // Each instance has its own port, so several can run at once, which Vite refuses by default.
+  const child = spawn(VITE_PATH, ['preview', ...CONFIG_ARGUMENTS, ...options, '--bypass-lock'], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, BIND_ADDRESS: apiAddress }
   })

@@ -8,6 +8,7 @@ import { GUIDE_ROUTES } from '../screens/GuideScreens'
 import { NoticeScreen, PermissionsScreen } from '../screens/OnboardingScreens'
 import { SETTINGS_ROUTES } from '../screens/SettingsScreens'
 import { SpotDetailScreen } from '../screens/SpotDetailScreen'
+import { AttachFindScreen } from '../screens/SpotsScreen'
 import { VisitScreen } from '../screens/VisitScreen'
 import { selectNeedsDisclaimer, selectSettings } from '../store'
 import { useTheme } from '../styles'
@@ -20,6 +21,7 @@ const MAIN_ROUTES = [
   { name: 'SpotDetail', component: SpotDetailScreen },
   { name: 'Visit', component: VisitScreen },
   { name: 'FindDetail', component: FindDetailScreen },
+  { name: 'AttachFind', component: AttachFindScreen },
   { name: 'CheckPlant', component: CheckPlantScreen },
   ...GUIDE_ROUTES,
   ...SETTINGS_ROUTES

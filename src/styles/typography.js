@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 // Each family name is both the font's file name (Android) and its PostScript name (iOS).
 export const FONT_FAMILIES = {
   regular: 'TypoPRO-Roboto-Regular',
@@ -6,6 +8,9 @@ export const FONT_FAMILIES = {
   slab: 'TypoPRO-RobotoSlab-Bold',
   mono: 'TypoPRO-RobotoMono-Medium'
 }
+
+// iOS picks a face within the family by style. On Android a style selects the system font instead.
+const ITALIC_STYLE = Platform.select({ ios: { fontStyle: 'italic' } })
 
 const MAX_TEXT_SCALE = 2
 const MAX_LARGE_TEXT_SCALE = 1.4
@@ -40,7 +45,8 @@ export function createTypography(fontScale) {
       const style = {
         fontFamily: FONT_FAMILIES[family],
         fontSize: Math.round(fontSize * scale),
-        lineHeight: Math.round(lineHeight * scale)
+        lineHeight: Math.round(lineHeight * scale),
+        ...(family === 'italic' && ITALIC_STYLE)
       }
       return [variant, style]
     })

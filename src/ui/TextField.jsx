@@ -64,6 +64,7 @@ const createStyles = ({ colors, spacing, sizes, radii, typography }) => ({
     borderRadius: radii.small,
     borderColor: colors.outline,
     outlineWidth: 0,
+    outlineStyle: 'solid',
     color: colors.onSurface
   },
   multiline: { minHeight: 112, maxHeight: 176, textAlignVertical: 'top' },

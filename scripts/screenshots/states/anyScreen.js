@@ -1,21 +1,12 @@
 import { openTab, press, updateDevice, waitForText } from '../../../dev/automation'
+import { defineTabStates } from './defineTabStates'
 
-function createSpotsState(name, options, expectedText) {
-  return {
-    name: `any-${name}`,
-    data: 'sample',
-    ...options,
-    async arrange(page) {
-      await openTab(page, 'Spots')
-      await waitForText(page, expectedText)
-    }
-  }
-}
+const createState = defineTabStates('Spots', 'any')
 
 export const ANY_SCREEN_STATES = [
-  createSpotsState('loading', { device: { storageMode: 'slow reads' } }, 'Opening your log'),
-  createSpotsState('unreadable-records', { data: 'unreadable' }, 'could not be read'),
-  createSpotsState('read-only', { data: 'newer-version' }, 'saved by a newer Threeprong'),
+  createState('loading', [], 'Opening your log', { device: { storageMode: 'slow reads' } }),
+  createState('unreadable-records', [], 'could not be read', { data: 'unreadable' }),
+  createState('read-only', [], 'saved by a newer Threeprong', { data: 'newer-version' }),
   {
     name: 'any-failed-read',
     device: { storageMode: 'failing reads' },

@@ -1,19 +1,6 @@
-import { openTab, press, scrollToText, waitForText } from '../../../dev/automation'
+import { defineTabStates } from './defineTabStates'
 
-/** A state reached by pressing each of `steps`, `[name, role]`, on the Settings tab. */
-function createState(name, steps, expectedText, options) {
-  return {
-    name: `settings-${name}`,
-    data: 'sample',
-    ...options,
-    async arrange(page) {
-      await openTab(page, 'Settings')
-      for (const step of steps) await press(page, ...step)
-      await waitForText(page, expectedText)
-      if (options?.scrollTarget) await scrollToText(page, options.scrollTarget)
-    }
-  }
-}
+const createState = defineTabStates('Settings', 'settings')
 
 const CONTRIBUTE_SWITCH = ['Contribute photos', 'switch']
 const AT_QUEUE = { scrollTarget: 'Improve the detector' }

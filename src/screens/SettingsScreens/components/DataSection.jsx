@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ListRow, SectionHeader } from '../../../ui'
 import { DeleteAllDialog } from './DeleteAllDialog'
-import { DialogRow } from './DialogRow'
+import { DialogRow } from '../../components/DialogRow'
 
 export function DataSection() {
   const { t } = useTranslation()

@@ -1,10 +1,9 @@
 import Slider from '@react-native-community/slider'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { formatPercent } from '../../../i18n'
 import { useStyles, useTheme } from '../../../styles'
-import { IconButton, Text } from '../../../ui'
+import { Stepper, Text } from '../../../ui'
 
 const STEP = 0.05
 
@@ -14,8 +13,7 @@ const roundToPercent = fraction => Math.round(fraction * 100) / 100
  * Edits a 0–1 `value` between `min` and `max`. The step buttons serve gloved hands and screen
  * readers, so the slider itself is hidden from the latter. `onCommit` follows each completed change.
  */
-export function PercentSlider({ value, min, max, onChange, onCommit = () => {} }) {
-  const { t } = useTranslation()
+export function PercentSlider({ label, value, min, max, onChange, onCommit = () => {} }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
 
@@ -26,27 +24,16 @@ export function PercentSlider({ value, min, max, onChange, onCommit = () => {} }
 
   return (
     <View>
-      <View style={styles.stepper}>
-        <IconButton
-          icon="minus"
-          label={t('settings.decrease')}
-          color="onPrimaryContainer"
-          disabled={value <= min}
-          onPress={() => commitValue(Math.max(min, value - STEP))}
-          style={styles.stepButton}
-        />
+      <Stepper
+        label={label}
+        canDecrease={value > min}
+        canIncrease={value < max}
+        onStep={direction => commitValue(Math.min(max, Math.max(min, value + direction * STEP)))}
+      >
         <Text variant="figureLarge" aria-live="polite">
           {formatPercent(value)}
         </Text>
-        <IconButton
-          icon="plus"
-          label={t('settings.increase')}
-          color="onPrimaryContainer"
-          disabled={value >= max}
-          onPress={() => commitValue(Math.min(max, value + STEP))}
-          style={styles.stepButton}
-        />
-      </View>
+      </Stepper>
       <View aria-hidden>
         <Slider
           value={value}
@@ -66,8 +53,6 @@ export function PercentSlider({ value, min, max, onChange, onCommit = () => {} }
   )
 }
 
-const createStyles = ({ colors, sizes }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  stepButton: { backgroundColor: colors.primaryContainer },
+const createStyles = ({ sizes }) => ({
   slider: { height: sizes.touchTarget }
 })

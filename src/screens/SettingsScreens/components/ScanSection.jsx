@@ -5,7 +5,7 @@ import { useReportingDispatch } from '../../../hooks'
 import { formatPercent } from '../../../i18n'
 import { selectSettings, updateSettings } from '../../../store'
 import { SectionHeader, SwitchRow } from '../../../ui'
-import { DialogRow } from './DialogRow'
+import { DialogRow } from '../../components/DialogRow'
 import { ThresholdDialog } from './ThresholdDialog'
 import { VolumeDialog } from './VolumeDialog'
 

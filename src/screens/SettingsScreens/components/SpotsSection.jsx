@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { formatDistance } from '../../../i18n'
 import { selectSettings } from '../../../store'
 import { SectionHeader } from '../../../ui'
-import { DialogRow } from './DialogRow'
+import { DialogRow } from '../../components/DialogRow'
 import { RadiusDialog } from './RadiusDialog'
 import { UnitsDialog } from './UnitsDialog'
 

@@ -20,7 +20,12 @@ export function ThresholdDialog({ onClose }) {
       onConfirm={() => dispatch(updateSettings({ threshold }))}
       onClose={onClose}
     >
-      <PercentSlider value={threshold} {...THRESHOLD_RANGE} onChange={setThreshold} />
+      <PercentSlider
+        label={t('settings.threshold.title')}
+        value={threshold}
+        {...THRESHOLD_RANGE}
+        onChange={setThreshold}
+      />
     </ConfirmDialog>
   )
 }

@@ -20,6 +20,7 @@ export function VolumeDialog({ onClose }) {
       onClose={onClose}
     >
       <PercentSlider
+        label={t('settings.volume.title')}
         value={chimeVolume}
         min={0}
         max={1}

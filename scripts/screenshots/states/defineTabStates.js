@@ -1,0 +1,19 @@
+import { openTab, press, scrollToText, waitForText } from '../../../dev/automation'
+
+/**
+ * Returns a factory of states that start on the tab `tabName` with the sample log. Each of `steps`
+ * is the `[name, role]` of a control to press, or a function of the page.
+ */
+export function defineTabStates(tabName, namePrefix) {
+  return (name, steps, expectedText, { scrollTarget, ...options } = {}) => ({
+    name: `${namePrefix}-${name}`,
+    data: 'sample',
+    ...options,
+    async arrange(page) {
+      await openTab(page, tabName)
+      for (const step of steps) await (Array.isArray(step) ? press(page, ...step) : step(page))
+      await waitForText(page, expectedText)
+      if (scrollTarget) await scrollToText(page, scrollTarget)
+    }
+  })
+}

@@ -1,0 +1,1 @@
+export { FindLogScreen } from './FindLogScreen'

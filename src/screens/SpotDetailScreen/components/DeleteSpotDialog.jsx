@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { formatSpotName } from '../../../i18n'
+import { deleteSpot, selectFindsBySpotId, selectVisitsBySpotId } from '../../../store'
+import { DeleteDialog } from '../../components/DeleteDialog'
+import { OnlyCopyWarning } from '../../components/OnlyCopyWarning'
+
+export function DeleteSpotDialog({ spot, onClose }) {
+  const { t } = useTranslation()
+  const finds = useSelector(state => selectFindsBySpotId(state, spot.id))
+  const visits = useSelector(state => selectVisitsBySpotId(state, spot.id))
+  return (
+    <DeleteDialog
+      title={t('spotDetail.delete.title', { name: formatSpotName(spot) })}
+      message={t('spotDetail.delete.message', {
+        finds: t('common.counts.finds', { count: finds.length }),
+        visits: t('common.counts.visits', { count: visits.length })
+      })}
+      resultMessage={t('spotDetail.delete.result')}
+      createThunk={() => deleteSpot(spot.id)}
+      onClose={onClose}
+    >
+      <OnlyCopyWarning finds={finds} />
+    </DeleteDialog>
+  )
+}

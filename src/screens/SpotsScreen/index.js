@@ -1,0 +1,2 @@
+export { AttachFindScreen } from './AttachFindScreen'
+export { SpotsScreen } from './SpotsScreen'

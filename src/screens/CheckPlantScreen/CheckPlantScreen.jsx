@@ -1,10 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 
-import { useReportingDispatch } from '../../hooks'
+import { useReportingDispatch, useRouteRecord } from '../../hooks'
 import { selectFindById, updateFind } from '../../store'
-import { EmptyState, Screen } from '../../ui'
+import { Screen } from '../../ui'
 import { Block } from '../GuideScreens'
 import { StepButtons } from './components/StepButtons'
 import { StepProgress } from './components/StepProgress'
@@ -18,23 +17,13 @@ const STEP_COUNT = TRAITS.length + 1
 export function CheckPlantScreen({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useReportingDispatch()
-  const find = useSelector(state => selectFindById(state, route.params.findId))
+  const find = useRouteRecord(selectFindById, route.params.findId)
   const [stepIndex, setStepIndex] = useState(0)
   const [answers, setAnswers] = useState({})
   const [verdict, setVerdict] = useState(find?.verdict)
   const [isSaving, setIsSaving] = useState(false)
 
-  if (!find) {
-    return (
-      <Screen title={t('checkPlant.title')} isScrollable={false}>
-        <EmptyState
-          icon="image-off-outline"
-          title={t('checkPlant.missingFind')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
-        />
-      </Screen>
-    )
-  }
+  if (!find) return <Screen />
 
   async function saveVerdict() {
     setIsSaving(true)

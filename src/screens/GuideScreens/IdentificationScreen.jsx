@@ -1,13 +1,22 @@
-import { ListRow, Text } from '../../ui'
+import { Text } from '../../ui'
 import { Block } from './components/Block'
 import { Figure } from './components/Figure'
+import { IllustratedRow } from './components/IllustratedRow'
 import { NeverTasteWarning } from './components/NeverTasteWarning'
 import { TopicRow } from './components/TopicRow'
 import { TopicScreen } from './components/TopicScreen'
 import { TOPICS } from './content/topics'
 import { useGuideTranslation } from './content/useGuideTranslation'
 
-const PART_NAMES = ['whorl', 'prong', 'leaflets', 'stalks', 'berries', 'neck', 'taproot']
+const DRAWINGS_BY_PART = {
+  whorl: 'ginsengStem',
+  prong: 'ginsengFromAbove',
+  leaflets: 'ginsengLeaf',
+  stalks: 'ginsengLeaflet',
+  berries: 'ginsengBerries',
+  neck: 'neckScars',
+  taproot: 'ginsengRoot'
+}
 
 export function IdentificationScreen() {
   const { t } = useGuideTranslation()
@@ -22,9 +31,10 @@ export function IdentificationScreen() {
       <Block>
         <Text>{t('guide.identification.intro')}</Text>
       </Block>
-      {PART_NAMES.map(name => (
-        <ListRow
+      {Object.entries(DRAWINGS_BY_PART).map(([name, drawingName]) => (
+        <IllustratedRow
           key={name}
+          drawingName={drawingName}
           title={getLabel(name)}
           description={t(`guide.identification.parts.${name}`)}
         />

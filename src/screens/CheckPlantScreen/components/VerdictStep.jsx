@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { FIND_VERDICTS } from '../../../store'
-import { Icon, ListRow, SectionHeader, Text } from '../../../ui'
+import { RadioList, SectionHeader, Text } from '../../../ui'
 import { Block } from '../../GuideScreens'
 import { AnswerSummary } from './AnswerSummary'
 
 export function VerdictStep({ answers, verdict, onChange }) {
   const { t } = useTranslation()
+  const options = FIND_VERDICTS.map(value => ({
+    value,
+    label: t(`common.verdicts.${value}`),
+    description: t(`checkPlant.verdict.descriptions.${value}`)
+  }))
   return (
     <>
       <Block>
@@ -18,25 +22,12 @@ export function VerdictStep({ answers, verdict, onChange }) {
         <AnswerSummary answers={answers} />
       </Block>
       <SectionHeader title={t('checkPlant.verdict.label')} />
-      <View role="radiogroup" aria-label={t('checkPlant.verdict.label')}>
-        {FIND_VERDICTS.map(value => (
-          <ListRow
-            key={value}
-            role="radio"
-            aria-checked={value === verdict}
-            left={
-              value === verdict ? (
-                <Icon name="radiobox-marked" color="primary" />
-              ) : (
-                <Icon name="radiobox-blank" />
-              )
-            }
-            title={t(`common.verdicts.${value}`)}
-            description={t(`checkPlant.verdict.descriptions.${value}`)}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
+      <RadioList
+        label={t('checkPlant.verdict.label')}
+        options={options}
+        value={verdict}
+        onChange={onChange}
+      />
     </>
   )
 }

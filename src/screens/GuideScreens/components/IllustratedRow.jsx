@@ -5,7 +5,14 @@ import { ListRow, Text } from '../../../ui'
 import { PlantDrawing } from '../../../ui/plants'
 
 /** A ListRow led by a drawing, which moves above the text at large font scales. */
-export function IllustratedRow({ drawingName, drawingSize, title, badge, description, ...props }) {
+export function IllustratedRow({
+  drawingName,
+  drawingSize = 68,
+  title,
+  badge,
+  description,
+  ...props
+}) {
   const styles = useStyles(createStyles)
   const { isLargeText } = useTheme()
   const drawing = (

@@ -14,7 +14,6 @@ export function LookalikeRow({ lookalikeId }) {
   return (
     <IllustratedRow
       drawingName={`${lookalikeId}Leaf`}
-      drawingSize={68}
       title={t(`lookalikes.plants.${lookalikeId}.name`)}
       badge={hazard && <Badge label={t(`lookalikes.hazards.${hazard}`)} {...HAZARDS[hazard]} />}
       description={t(`lookalikes.plants.${lookalikeId}.summary`)}

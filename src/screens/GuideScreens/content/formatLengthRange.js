@@ -25,7 +25,7 @@ const UNIT_FORMATS = {
 // [unit of a range that ends below LONG_RANGE_M, unit of any other range]
 const UNITS_BY_SYSTEM = { metric: ['centimeters', 'meters'], imperial: ['inches', 'feet'] }
 
-/** Formats `[minM, maxM]` in one unit of the system `units`, such as "20–60 cm" or "¾–1 in". */
+/** Formats `[minM, maxM]` in one unit of the system `units`, such as "¾ to 1 in". */
 export function formatLengthRange([minM, maxM], units) {
   const [shortUnit, longUnit] = UNITS_BY_SYSTEM[units]
   const unit = maxM < LONG_RANGE_M ? shortUnit : longUnit

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
 import { getHeadingDegrees, getSlope } from '../../../geo'
-import { useIsScreenActive, useKeepAwake, useOrientation } from '../../../hooks'
+import { useDeclination, useIsScreenActive, useKeepAwake, useOrientation } from '../../../hooks'
 import { useStyles } from '../../../styles'
 import { Callout, EmptyState, LoadingState, Text } from '../../../ui'
 import { Block } from '../components/Block'
@@ -19,11 +19,12 @@ const ASSESSMENT_STYLES = {
   favorable: { tone: 'success', icon: 'forest' }
 }
 
-/** The live reading. A null `declinationDegrees` leaves directions relative to magnetic north. */
-export function SlopeReading({ declinationDegrees }) {
+/** The live reading. Until the first fix, directions are relative to magnetic north. */
+export function SlopeReading() {
   const { t } = useGuideTranslation()
   const styles = useStyles(createStyles)
   const { quaternion, isAvailable } = useOrientation()
+  const declinationDegrees = useDeclination()
   useKeepAwake(useIsScreenActive() && isAvailable)
 
   if (!isAvailable) {
@@ -44,6 +45,7 @@ export function SlopeReading({ declinationDegrees }) {
 
   return (
     <>
+      <Text style={styles.instructions}>{t('guide.slopeCheck.instructions')}</Text>
       <View style={styles.panel}>
         <SlopeDial
           headingDegrees={getHeadingDegrees(quaternion, declinationDegrees ?? 0)}
@@ -57,7 +59,6 @@ export function SlopeReading({ declinationDegrees }) {
           message={t(`guide.slopeCheck.assessments.${assessment}.message`)}
           {...ASSESSMENT_STYLES[assessment]}
         />
-        <Text>{t('guide.slopeCheck.instructions')}</Text>
         {declinationDegrees === null && (
           <Text variant="bodySmall" color="onSurfaceVariant">
             {t('guide.slopeCheck.magneticNorth')}
@@ -69,6 +70,7 @@ export function SlopeReading({ declinationDegrees }) {
 }
 
 const createStyles = ({ colors, spacing }) => ({
+  instructions: { padding: spacing.two },
   panel: {
     alignItems: 'center',
     gap: spacing.oneAndHalf,

@@ -72,6 +72,7 @@ export const GUIDE_STATES = [
   createState('guide-seasons', [['Month by month']], 'April and May'),
   createState('guide-lookalikes', [LOOKALIKES], 'Never taste a root'),
   ...LOOKALIKE_STATES,
+  createState('guide-lookalike-traits', [LOOKALIKES, ['Virginia creeper']], /^Leaflets$/, SCROLLED),
   createState('guide-scouting', [['Scouting']], 'Under hardwood canopy'),
   createState('guide-scouting-scan', [['Scouting']], /^How to scan$/, SCROLLED),
   createSlopeState('favorable', { headingDegrees: 235, pitchDegrees: 10 }, 'A promising slope'),

@@ -19,15 +19,17 @@ export function VerdictStep({ answers, verdict, onChange }) {
           {t('checkPlant.verdict.question')}
         </Text>
         <Text color="onSurfaceVariant">{t('checkPlant.verdict.text')}</Text>
-        <AnswerSummary answers={answers} />
       </Block>
-      <SectionHeader title={t('checkPlant.verdict.label')} />
       <RadioList
         label={t('checkPlant.verdict.label')}
         options={options}
         value={verdict}
         onChange={onChange}
       />
+      <SectionHeader title={t('checkPlant.verdict.answersTitle')} />
+      <Block>
+        <AnswerSummary answers={answers} />
+      </Block>
     </>
   )
 }

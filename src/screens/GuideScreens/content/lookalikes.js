@@ -58,7 +58,7 @@ export const LOOKALIKES = {
     hazard: 'prickles'
   },
   wildStrawberry: {
-    traits: ['youngLeaflets', 'edge', 'stem', 'height'],
+    traits: ['youngLeaflets', 'edge', 'leaves', 'stem'],
     detailDrawings: ['ginsengStem', 'wildStrawberryRunner'],
     isSeedlingLookalike: true
   }

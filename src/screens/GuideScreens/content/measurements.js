@@ -8,7 +8,6 @@ export const LENGTH_RANGES_M = {
   leafletLength: [0.06, 0.15],
   seedlingHeight: [0.05, 0.13],
   dwarfGinsengHeight: [0.1, 0.2],
-  wildStrawberryHeight: [0.1, 0.18],
   seedDepth: [0.02, 0.025],
   seedSpacing: [0.15, 0.3],
   scanDistance: SCAN_DISTANCE_M

@@ -21,7 +21,7 @@ export function createBerry([x, y], radius, colors, aspectRatio = 1) {
 }
 
 /** Returns `count` points packed in a disc around `center`, outermost first. */
-export function packDisc(center, count, spacing) {
+function packDisc(center, count, spacing) {
   return createRange(count)
     .map(index => movePoint(center, index * GOLDEN_ANGLE, spacing * Math.sqrt(index + 0.3)))
     .reverse()

@@ -54,6 +54,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'browser',
+      globalSetup: '<rootDir>/test/browser/buildOnce.js',
       testMatch: [`${BROWSER_TEST_DIRECTORY}**/*.spec.js`]
     }
   ]

@@ -7,6 +7,9 @@ let state = { ...DEFAULT_DEVICE_STATE, ...JSON.parse(localStorage.getItem(DEVICE
 
 /** The simulated phone: the controls write its state, and the stand-in services read it. */
 export const device = {
+  // Outside the state, because it changes at every frame.
+  scoredFrameCount: 0,
+
   getState: () => state,
 
   update(changes) {

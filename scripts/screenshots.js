@@ -16,6 +16,9 @@ const VARIANTS = {
   'large-text': { colorScheme: 'light', fontScale: 2 }
 }
 
+// A morning in the harvest season, so that dates and times are the same in every run.
+const SCREENSHOT_TIME = new Date(2026, 8, 14, 11, 9)
+
 // Lets images decode and layout settle after the state's last action.
 const SETTLE_MS = 250
 
@@ -24,6 +27,7 @@ async function captureState(preview, state, { fontScale = 1, ...options }, fileP
   const page = await preview.openApp({
     data: state.data,
     device: { ...state.device, fontScale },
+    onPage: newPage => newPage.clock.setSystemTime(SCREENSHOT_TIME),
     ...options
   })
   try {

@@ -22,8 +22,8 @@ function findChromium() {
  * Serves the built preview and launches Chromium. `openApp` returns a new page with its own storage,
  * filled by the phone. `data` names a data set, and `device` overrides the simulated phone's state.
  */
-export async function launchPreview(serverOptions) {
-  const browser = await chromium.launch({ executablePath: findChromium() })
+export async function launchPreview({ browserArguments, ...serverOptions } = {}) {
+  const browser = await chromium.launch({ executablePath: findChromium(), args: browserArguments })
   const server = await servePreview(serverOptions)
 
   async function openApp({ data = 'empty', device, onPage, ...contextOptions } = {}) {

@@ -4,7 +4,7 @@ import { MODEL_VERSION } from '../../src/detection'
 import { DEFAULT_DEVICE_STATE } from '../deviceDefaults'
 
 const METERS_PER_DEGREE = 111_195
-const SPOT_AGE_DAYS = 1225
+const SPOT_AGE_DAYS = 1100
 
 const getMean = values => values.reduce((sum, value) => sum + value) / values.length
 const getPastDate = days => subDays(new Date(), days)

@@ -13,14 +13,14 @@ export const SAMPLE_AREAS = [
         finds: [
           [0, 'ginseng', 0.94, 'confirmed'],
           [5, 'ginseng-patch', 0.91, 'confirmed'],
-          [460, 'ginseng-autumn', 0.88, 'confirmed'],
-          [1225, 'ginseng', 0.83, 'confirmed']
+          [340, 'ginseng-autumn', 0.88, 'confirmed'],
+          [1100, 'ginseng', 0.83, 'confirmed']
         ],
         visits: [
           [0, [11, 9, 8, 2], 0, 24],
-          [460, [9, 7, 6, 2], 2, 18],
-          [850, [6, 7, 5, 1], 0, 12],
-          [1225, [4, 5, 5, 0], 1, 9]
+          [340, [9, 7, 6, 2], 2, 18],
+          [735, [6, 7, 5, 1], 0, 12],
+          [1100, [4, 5, 5, 0], 1, 9]
         ]
       },
       {
@@ -40,10 +40,10 @@ export const SAMPLE_AREAS = [
         status: 'harvested',
         offsetM: [-800, 890],
         finds: [
-          [466, 'ginseng-autumn', 0.9, 'confirmed'],
-          [840, 'ginseng', 0.86, 'confirmed']
+          [347, 'ginseng-autumn', 0.9, 'confirmed'],
+          [728, 'ginseng', 0.86, 'confirmed']
         ],
-        visits: [[466, [3, 4, 2, 0], 3, 20]]
+        visits: [[347, [3, 4, 2, 0], 3, 20]]
       },
       {
         label: 'Old fence line',
@@ -51,7 +51,7 @@ export const SAMPLE_AREAS = [
         offsetM: [-830, 905],
         finds: [
           [5, 'forest-floor', 0.12, 'rejected'],
-          [490, 'ginseng', 0.92, 'confirmed']
+          [372, 'ginseng', 0.92, 'confirmed']
         ]
       }
     ]

@@ -17,3 +17,10 @@ export function formatPercent(fraction) {
 export function getErrorMessage(error) {
   return i18n.t([`common.errors.${error.code}`, 'common.errors.unknown'])
 }
+
+/** Formats each non-zero count of `counts`, such as `{ finds: 2, visits: 0 }`, with its noun. */
+export function formatCounts(counts) {
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => i18n.t(`common.counts.${noun}`, { count }))
+}

@@ -1,7 +1,5 @@
 import { Platform } from 'react-native'
-import Geolocation, { PositionError } from 'react-native-geolocation-service'
-
-const RESTART_DELAY_MS = 3000
+import Geolocation from 'react-native-geolocation-service'
 
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
@@ -28,38 +26,18 @@ function convertPosition({ coords, timestamp }) {
 
 export const location = {
   watchPosition(onFix, onError) {
-    let watchId
-    let restartTimer
-
     function handlePosition(position) {
       // iOS marks invalid coordinates with a negative accuracy.
       if (position.coords.accuracy >= 0) onFix(convertPosition(position))
     }
 
+    // The store restarts the watch after an error. Android needs that: a watch that starts while
+    // location is off stays silent after it is turned on.
     function handleError({ code, message }) {
-      // An Android watch that starts while location is off stays silent after it is turned on.
-      if (Platform.OS === 'android' && code === PositionError.POSITION_UNAVAILABLE) {
-        clearTimeout(restartTimer)
-        restartTimer = setTimeout(restartWatch, RESTART_DELAY_MS)
-      }
       onError(new Error(`Position watch failed with code ${code}: ${message}`))
     }
 
-    function startWatch() {
-      watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS)
-    }
-
-    function stopWatch() {
-      clearTimeout(restartTimer)
-      Geolocation.clearWatch(watchId)
-    }
-
-    function restartWatch() {
-      stopWatch()
-      startWatch()
-    }
-
-    startWatch()
-    return stopWatch
+    const watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS)
+    return () => Geolocation.clearWatch(watchId)
   }
 }

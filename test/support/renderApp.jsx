@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { TabView } from 'react-native-tab-view'
 
 import { App } from '../../src/App'
 import { acceptDisclaimer, completeOnboarding } from '../../src/store'
 import { createFakeServices } from './createFakeServices'
-import { startTestStore } from './startTestStore'
+import { getPositionAt, startTestStore } from './startTestStore'
 
 /** Advances Jest's fake timers, and lets pending promises and renders finish. */
 export function advanceTime(durationMs = 0) {
@@ -12,7 +13,10 @@ export function advanceTime(durationMs = 0) {
 
 /** Runs `action`, such as a fake service's event, and lets the app react to it. */
 export async function runAction(action) {
-  await act(async () => action())
+  // The action's own promise is not awaited, because it may be waiting for a fake timer.
+  await act(async () => {
+    action()
+  })
   await advanceTime()
 }
 
@@ -29,11 +33,19 @@ export function enterText(label, text) {
   return runAction(() => fireEvent.changeText(screen.getByLabelText(label), text))
 }
 
+/** Until it has a layout, the tab view unmounts every tab but the focused one. */
+function layOutTabs() {
+  const tabView = screen.UNSAFE_queryByType(TabView)
+  const nativeEvent = { layout: { width: 390, height: 844 } }
+  if (tabView) fireEvent(tabView.children[0], 'layout', { nativeEvent })
+}
+
 /** Renders the app over `services` with fake timers, and resolves once it has started. */
 export async function launchApp(services) {
-  jest.useFakeTimers()
+  jest.useFakeTimers({ now: Date.now() })
   render(<App services={services} />)
   await advanceTime(100)
+  layOutTabs()
   return services
 }
 
@@ -71,4 +83,15 @@ export async function deliverFrames(services, score, frameCount) {
     act(() => services.camera.previewProps.onDetection({ score, boxes }))
     await advanceTime(50)
   }
+}
+
+/** Reports a fix `northM` meters north of the default position. */
+export function emitFix(services, northM = 0, fields = {}) {
+  return runAction(() => services.location.emitFix({ ...getPositionAt(northM), ...fields }))
+}
+
+/** Returns the records of `table` that are on the fake disk. */
+export function readStoredRecords({ disk }, table) {
+  const entries = [...disk.entries].filter(([key]) => key.startsWith(`${table}/`))
+  return entries.map(([, value]) => JSON.parse(value))
 }

@@ -48,6 +48,7 @@ export function createCamera(files) {
       if (image instanceof HTMLVideoElement) drawImage(canvas, image, DISPLAY_MAX_DIMENSION)
       if (!scoreFrame || frameIndex % frameStride !== 0) return
       onDetection(await scoreFrame(frame, canvas.clientWidth / canvas.clientHeight))
+      device.scoredFrameCount += 1
     })
 
     if (useDeviceValue('isRenderFailing')) throw new Error('Simulated render failure')

@@ -24,7 +24,10 @@ export function useCameraSession(isActive) {
   const [isTorchOn, setIsTorchOn] = useState(false)
 
   useEffect(() => {
-    if (!isActive) setIsTorchOn(false)
+    if (isActive) return
+    setIsTorchOn(false)
+    // A failed camera starts again on return, since another app may have released it.
+    setSession(current => (current.cameraStatus === 'failed' ? INITIAL_SESSION : current))
   }, [isActive])
 
   const update = useCallback(changes => setSession(current => ({ ...current, ...changes })), [])

@@ -37,6 +37,7 @@ export function Guidance({ fix, spot }) {
           </Text>
         </View>
       )}
+      {!hasArrived && !hasCompass && <Icon name="compass-off-outline" size={56} />}
       {!hasArrived && hasCompass && (
         <View aria-hidden testID="compass">
           <CompassDial size={DIAL_SIZE} headingDegrees={headingDegrees ?? 0}>

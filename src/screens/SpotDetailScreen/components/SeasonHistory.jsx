@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { formatCounts } from '../../../i18n'
 import { selectFindsBySpotId, selectVisitsBySpotId } from '../../../store'
 import { useStyles } from '../../../styles'
 import { Callout, SectionHeader, Text } from '../../../ui'
@@ -39,9 +40,7 @@ export function SeasonHistory({ spotId }) {
               {season.year}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
-              {t('common.counts.visits', { count: season.visits.length })}
-              {' · '}
-              {t('common.counts.finds', { count: season.findCount })}
+              {formatCounts({ visits: season.visits.length, finds: season.findCount }).join(' · ')}
             </Text>
           </View>
           {season.visits.map(visit => (

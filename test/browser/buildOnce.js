@@ -1,0 +1,5 @@
+import { buildPreview } from '../../dev/automation/previewServer'
+
+export default function buildOnce() {
+  buildPreview()
+}

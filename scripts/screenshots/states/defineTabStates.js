@@ -2,10 +2,11 @@ import { openTab, press, scrollToText, waitForText } from '../../../dev/automati
 
 /**
  * Returns a factory of states that start on the tab `tabName` with the sample log. Each of `steps`
- * is the `[name, role]` of a control to press, or a function of the page.
+ * is the `[name, role]` of a control to press, or a function of the page. The screen then scrolls to
+ * `scrollTarget`, or to `expectedText` if `isScrolled`.
  */
 export function defineTabStates(tabName, namePrefix) {
-  return (name, steps, expectedText, { scrollTarget, ...options } = {}) => ({
+  return (name, steps, expectedText, { isScrolled, scrollTarget, ...options } = {}) => ({
     name: `${namePrefix}-${name}`,
     data: 'sample',
     ...options,
@@ -13,7 +14,7 @@ export function defineTabStates(tabName, namePrefix) {
       await openTab(page, tabName)
       for (const step of steps) await (Array.isArray(step) ? press(page, ...step) : step(page))
       await waitForText(page, expectedText)
-      if (scrollTarget) await scrollToText(page, scrollTarget)
+      if (isScrolled || scrollTarget) await scrollToText(page, scrollTarget ?? expectedText)
     }
   })
 }

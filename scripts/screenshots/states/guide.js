@@ -1,20 +1,9 @@
-import { openTab, press, scrollToText, waitForText } from '../../../dev/automation'
 import checkPlant from '../../../src/i18n/en/checkPlant.json'
 import lookalikes from '../../../src/i18n/en/lookalikes.json'
+import { defineTabStates } from './defineTabStates'
 
-/** A state reached by pressing each of `steps`, `[name, role]`, on the tab `tab`. */
-function createState(name, steps, expectedText, { tab = 'Guide', isScrolled, ...options } = {}) {
-  return {
-    name,
-    ...options,
-    async arrange(page) {
-      await openTab(page, tab)
-      for (const step of steps) await press(page, ...step)
-      await waitForText(page, expectedText)
-      if (isScrolled) await scrollToText(page, expectedText)
-    }
-  }
-}
+const createState = defineTabStates('Guide', 'guide')
+const createFindState = defineTabStates('Find log', 'check-plant')
 
 const toKebabCase = id => id.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`)
 
@@ -26,7 +15,7 @@ const CHECKS = ['Confirm', 'Check leaves', 'Compare', 'Check state', 'In doubt',
 )
 
 const LOOKALIKE_STATES = Object.entries(lookalikes.plants).flatMap(([id, plant]) => {
-  const name = `guide-lookalike-${toKebabCase(id)}`
+  const name = `lookalike-${toKebabCase(id)}`
   const steps = [LOOKALIKES, [plant.name]]
   return [
     createState(name, steps, 'Quickest check'),
@@ -35,7 +24,7 @@ const LOOKALIKE_STATES = Object.entries(lookalikes.plants).flatMap(([id, plant])
 })
 
 const createSlopeState = (name, device, expectedText) =>
-  createState(`guide-slope-${name}`, [['Slope check']], expectedText, { device })
+  createState(`slope-${name}`, [['Slope check']], expectedText, { device })
 
 const NEXT = [/^Next$/]
 const YES = ['Yes', 'radio']
@@ -43,11 +32,7 @@ const NO = [/No$/, 'radio']
 
 function createCheckPlantState(name, steps, expectedText, options) {
   const openingSteps = [['Fern bench'], ['Check this plant']]
-  return createState(`check-plant-${name}`, [...openingSteps, ...steps], expectedText, {
-    tab: 'Find log',
-    data: 'sample',
-    ...options
-  })
+  return createFindState(name, [...openingSteps, ...steps], expectedText, options)
 }
 
 const CHECK_PLANT_STATES = [
@@ -64,29 +49,29 @@ const CHECK_PLANT_STATES = [
 ]
 
 export const GUIDE_STATES = [
-  createState('guide-index', [], 'Identify ginseng'),
-  createState('guide-index-topics', [], 'Before you dig', SCROLLED),
-  createState('guide-identification', [['Identify ginseng']], 'No single part'),
-  createState('guide-identification-parts', [['Identify ginseng']], 'No single part', SCROLLED),
-  createState('guide-growth-stages', [['Growth stages']], 'First year'),
-  createState('guide-seasons', [['Month by month']], 'April and May'),
-  createState('guide-lookalikes', [LOOKALIKES], 'Never taste a root'),
+  createState('index', [], 'Identify ginseng'),
+  createState('index-topics', [], 'Before you dig', SCROLLED),
+  createState('identification', [['Identify ginseng']], 'No single part'),
+  createState('identification-parts', [['Identify ginseng']], 'No single part', SCROLLED),
+  createState('growth-stages', [['Growth stages']], 'First year'),
+  createState('seasons', [['Month by month']], 'April and May'),
+  createState('lookalikes', [LOOKALIKES], 'Never taste a root'),
   ...LOOKALIKE_STATES,
-  createState('guide-lookalike-traits', [LOOKALIKES, ['Virginia creeper']], /^Leaflets$/, SCROLLED),
-  createState('guide-scouting', [['Scouting']], 'Under hardwood canopy'),
-  createState('guide-scouting-scan', [['Scouting']], /^How to scan$/, SCROLLED),
+  createState('lookalike-traits', [LOOKALIKES, ['Virginia creeper']], /^Leaflets$/, SCROLLED),
+  createState('scouting', [['Scouting']], 'Under hardwood canopy'),
+  createState('scouting-scan', [['Scouting']], /^How to scan$/, SCROLLED),
   createSlopeState('favorable', { headingDegrees: 235, pitchDegrees: 10 }, 'A promising slope'),
   createSlopeState('no-fix', { pitchDegrees: 12, hasFix: false }, 'Not north or east'),
   createSlopeState('level', {}, 'Level ground'),
   createSlopeState('not-flat', { pitchDegrees: 75 }, 'Lay the phone down'),
   createSlopeState('no-sensor', { hasCompass: false }, 'No compass on this phone'),
-  createState('guide-checklist', [CHECKLIST, ...CHECKS.slice(0, 2)], '2 of 6 checked'),
-  createState('guide-checklist-complete', [CHECKLIST, ...CHECKS], 'still yours', SCROLLED),
-  createState('guide-aging', [['Age a plant']], 'Uncover the neck'),
-  createState('guide-replanting', [['Replant the berries']], 'Squeeze out the seeds'),
-  createState('guide-rules', [[/^Rules/]], 'not legal advice'),
-  createState('guide-rules-states', [[/^Rules/]], 'Where harvest is banned', SCROLLED),
-  createState('guide-detector', [['About the detector']], 'Where it goes wrong'),
-  createState('guide-detector-untested', [['About the detector']], 'Never tested on', SCROLLED),
+  createState('checklist', [CHECKLIST, ...CHECKS.slice(0, 2)], '2 of 6 checked'),
+  createState('checklist-complete', [CHECKLIST, ...CHECKS], 'still yours', SCROLLED),
+  createState('aging', [['Age a plant']], 'Uncover the neck'),
+  createState('replanting', [['Replant the berries']], 'Squeeze out the seeds'),
+  createState('rules', [[/^Rules/]], 'not legal advice'),
+  createState('rules-states', [[/^Rules/]], 'Where harvest is banned', SCROLLED),
+  createState('detector', [['About the detector']], 'Where it goes wrong'),
+  createState('detector-untested', [['About the detector']], 'Never tested on', SCROLLED),
   ...CHECK_PLANT_STATES
 ]

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
-import { Icon, Text, Touchable } from '../../../ui'
+import { Text } from '../../../ui'
 import { PlantDrawing } from '../../../ui/plants'
-import { PrivateImage } from '../../components/PrivateImage'
+import { ZoomablePhoto } from '../../components/ZoomablePhoto'
 
 /** The find's photo beside a drawing of ginseng. Pressing the photo enlarges it. */
 export function PhotoComparison({ find, drawingName }) {
@@ -17,23 +17,12 @@ export function PhotoComparison({ find, drawingName }) {
   return (
     <View style={[styles.comparison, !isEnlarged && styles.sideBySide]}>
       <View style={columnStyle}>
-        <Touchable
-          aria-label={t(isEnlarged ? 'checkPlant.shrinkPhoto' : 'checkPlant.enlargePhoto')}
-          onPress={() => setIsEnlarged(!isEnlarged)}
-        >
-          <PrivateImage
-            name={find.localPreviewPath ?? find.localPhotoPath ?? find.localThumbPath}
-            resizeMode={isEnlarged ? 'contain' : 'cover'}
-            style={styles.tile}
-          />
-          <View style={styles.zoomIcon}>
-            <Icon
-              name={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
-              size={18}
-              color="onCamera"
-            />
-          </View>
-        </Touchable>
+        <ZoomablePhoto
+          find={find}
+          isEnlarged={isEnlarged}
+          onToggle={() => setIsEnlarged(!isEnlarged)}
+          style={styles.tile}
+        />
         <Text variant="labelSmall" color="onSurfaceVariant" style={styles.caption}>
           {t('checkPlant.yourPhoto')}
         </Text>
@@ -62,13 +51,5 @@ const createStyles = ({ colors, spacing, radii }) => ({
     backgroundColor: colors.surfaceContainer
   },
   shortTile: { aspectRatio: 2 },
-  zoomIcon: {
-    position: 'absolute',
-    right: spacing.one,
-    bottom: spacing.one,
-    padding: spacing.one,
-    borderRadius: radii.round,
-    backgroundColor: colors.cameraScrim
-  },
   caption: { marginTop: spacing.half, textAlign: 'center' }
 })

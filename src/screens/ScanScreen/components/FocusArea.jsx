@@ -20,8 +20,7 @@ export function FocusArea({ onFocus }) {
   function handleRelease({ nativeEvent }) {
     const tappedPoint = { x: nativeEvent.locationX, y: nativeEvent.locationY }
     setPoint(tappedPoint)
-    // The camera rejects a focus request that a later one supersedes, which needs no handling.
-    onFocus(tappedPoint).catch(() => {})
+    onFocus(tappedPoint)
   }
 
   return (

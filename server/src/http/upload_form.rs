@@ -71,7 +71,7 @@ async fn write_image(
             return Err(ApiError::TooManyBytes);
         }
         validator.update(&chunk)?;
-        writer.write_chunk(&chunk).await?;
+        writer.write_chunk(chunk).await?;
     }
     let dimensions = validator.finish()?;
     Ok((writer.finish().await?, dimensions))

@@ -37,14 +37,16 @@ type ParseResult = Result<Option<usize>, JpegError>;
 impl JpegValidator {
     /// Validates the next `chunk` of the file.
     pub fn update(&mut self, chunk: &[u8]) -> Result<(), JpegError> {
-        let mut input = mem::take(&mut self.unparsed);
-        input.extend_from_slice(chunk);
-        let mut offset = 0;
-        while let Some(byte_count) = self.parse_next(&input[offset..])? {
-            offset += byte_count;
+        // Most chunks lie within scan data and leave nothing unparsed, so they need no copy.
+        if self.unparsed.is_empty() {
+            let parsed_byte_count = self.parse_available(chunk)?;
+            self.unparsed.extend_from_slice(&chunk[parsed_byte_count..]);
+        } else {
+            let mut input = mem::take(&mut self.unparsed);
+            input.extend_from_slice(chunk);
+            input.drain(..self.parse_available(&input)?);
+            self.unparsed = input;
         }
-        input.drain(..offset);
-        self.unparsed = input;
         Ok(())
     }
 
@@ -56,6 +58,15 @@ impl JpegValidator {
             State::Segments | State::ScanData { .. } => {}
         }
         Err(JpegError::Incomplete("it ends before the EOI marker"))
+    }
+
+    /// Parses every complete item in `input`. Returns the number of bytes consumed.
+    fn parse_available(&mut self, input: &[u8]) -> Result<usize, JpegError> {
+        let mut offset = 0;
+        while let Some(byte_count) = self.parse_next(&input[offset..])? {
+            offset += byte_count;
+        }
+        Ok(offset)
     }
 
     fn parse_next(&mut self, input: &[u8]) -> ParseResult {

@@ -1,44 +1,24 @@
 //! Image files: `partial/<random name>` during an upload, then `images/<sha256>.jpg`.
 
+mod partial_file;
+
 use std::{
     fs::{self, File, FileTimes},
     io,
     os::unix::fs::MetadataExt,
     path::{Path, PathBuf},
-    sync::Arc,
     time::{Duration, SystemTime, UNIX_EPOCH},
 };
 
-use sha2::{Digest, Sha256};
-use tempfile::{NamedTempFile, TempPath};
-use tokio::{
-    io::{AsyncWriteExt, BufWriter},
-    task::spawn_blocking,
-};
+use tempfile::NamedTempFile;
+use tokio::task::spawn_blocking;
 
-/// Each write is a task on the blocking pool, so network chunks are batched to this size.
-const WRITE_BUFFER_BYTES: usize = 128 * 1024;
+pub use partial_file::{PartialFile, PartialFileWriter};
 
 #[derive(Clone)]
 pub struct Storage {
     image_directory: PathBuf,
     partial_directory: PathBuf,
-}
-
-/// Hashes and writes a file in the partial directory. Dropping it deletes the file.
-pub struct PartialFileWriter {
-    writer: BufWriter<tokio::fs::File>,
-    path: TempPath,
-    hasher: Sha256,
-    byte_count: u64,
-}
-
-/// A fully written file in the partial directory. Dropping it deletes the file.
-pub struct PartialFile {
-    file: Arc<File>,
-    path: TempPath,
-    pub sha256: String,
-    pub byte_count: u64,
 }
 
 impl Storage {
@@ -57,15 +37,8 @@ impl Storage {
 
     pub async fn create_partial_file(&self) -> io::Result<PartialFileWriter> {
         let partial_directory = self.partial_directory.clone();
-        let (file, path) = spawn_blocking(|| NamedTempFile::new_in(partial_directory))
-            .await??
-            .into_parts();
-        Ok(PartialFileWriter {
-            writer: BufWriter::with_capacity(WRITE_BUFFER_BYTES, file.into()),
-            path,
-            hasher: Sha256::new(),
-            byte_count: 0,
-        })
+        let file = spawn_blocking(|| NamedTempFile::new_in(partial_directory)).await??;
+        Ok(PartialFileWriter::new(file))
     }
 
     /// Moves `partial`, which must be synced, to the image directory and syncs that directory. It
@@ -101,36 +74,6 @@ impl Storage {
             }
             // Refused uploads also update this directory's modification time.
             erase_timestamps(&File::open(partial_directory)?)
-        })
-        .await?
-    }
-}
-
-impl PartialFileWriter {
-    pub async fn write_chunk(&mut self, chunk: &[u8]) -> io::Result<()> {
-        self.hasher.update(chunk);
-        self.byte_count += chunk.len() as u64;
-        self.writer.write_all(chunk).await
-    }
-
-    pub async fn finish(mut self) -> io::Result<PartialFile> {
-        self.writer.flush().await?;
-        Ok(PartialFile {
-            file: Arc::new(self.writer.into_inner().into_std().await),
-            path: self.path,
-            sha256: hex::encode(self.hasher.finalize()),
-            byte_count: self.byte_count,
-        })
-    }
-}
-
-impl PartialFile {
-    /// Erases the file's timestamps and syncs it to disk.
-    pub async fn sync(&self) -> io::Result<()> {
-        let file = self.file.clone();
-        spawn_blocking(move || {
-            erase_timestamps(&file)?;
-            file.sync_all()
         })
         .await?
     }

@@ -61,6 +61,7 @@ export {
 export { loadLog, startApp, stopApp } from './startup'
 export { retryFailedUploads, selectAllUploads, selectUploadSummary } from './uploads'
 export {
+  createVisitDefaults,
   deleteVisit,
   saveVisit,
   selectAllVisits,

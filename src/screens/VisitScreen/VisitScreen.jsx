@@ -1,26 +1,20 @@
-import { lightFormat } from 'date-fns/lightFormat'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { useReportingDispatch } from '../../hooks'
 import { formatSpotName } from '../../i18n'
-import { deleteVisit, saveVisit, selectSpotById, selectVisitById, TEXT_LIMITS } from '../../store'
-import { Button, DiscardDialog, exceedsLimit, Screen, useSetToast } from '../../ui'
+import {
+  createVisitDefaults,
+  deleteVisit,
+  saveVisit,
+  selectSpotById,
+  selectVisitById
+} from '../../store'
+import { Button, DiscardDialog, Screen, useSetToast } from '../../ui'
 import { DeleteDialog } from '../components/DeleteDialog'
 import { VisitForm } from './components/VisitForm'
 import { useDiscardGuard } from './useDiscardGuard'
-
-function createDraft(spotId) {
-  return {
-    spotId,
-    date: lightFormat(new Date(), 'yyyy-MM-dd'),
-    plantCounts: { oneProng: 0, twoProng: 0, threeProng: 0, fourProng: 0 },
-    rootsDug: 0,
-    seedsPlanted: 0,
-    note: ''
-  }
-}
 
 const flattenDraft = ({ plantCounts, ...fields }) => ({ ...fields, ...plantCounts })
 
@@ -32,7 +26,7 @@ export function VisitScreen({ navigation, route }) {
   const setToast = useSetToast()
   const spot = useSelector(state => selectSpotById(state, spotId))
   const visit = useSelector(state => selectVisitById(state, visitId))
-  const [initialDraft] = useState(() => visit ?? createDraft(spotId))
+  const [initialDraft] = useState(() => visit ?? { ...createVisitDefaults(), spotId })
   const [draft, setDraft] = useState(initialDraft)
   const [saveStatus, setSaveStatus] = useState('editing')
   const [isDeleting, setIsDeleting] = useState(false)
@@ -53,7 +47,6 @@ export function VisitScreen({ navigation, route }) {
     setSaveStatus(isSaved ? 'saved' : 'editing')
   }
 
-  const canSave = saveStatus === 'editing' && !exceedsLimit(draft.note, TEXT_LIMITS.visitNote)
   const deleteAction = {
     icon: 'delete-outline',
     label: t('visits.delete.action'),
@@ -65,7 +58,13 @@ export function VisitScreen({ navigation, route }) {
       title={t(visitId ? 'visits.editor.editTitle' : 'visits.log')}
       subtitle={spot && formatSpotName(spot)}
       actions={visitId ? [deleteAction] : []}
-      footer={<Button label={t('visits.editor.save')} disabled={!canSave} onPress={handleSave} />}
+      footer={
+        <Button
+          label={t('visits.editor.save')}
+          disabled={saveStatus !== 'editing'}
+          onPress={handleSave}
+        />
+      }
     >
       <VisitForm draft={draft} onChange={changes => setDraft({ ...draft, ...changes })} />
       {discardDialogProps && <DiscardDialog {...discardDialogProps} />}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { formatDate, formatDay } from '../../../i18n'
 import { selectVisitsBySpotId, TEXT_LIMITS } from '../../../store'
 import { useStyles } from '../../../styles'
-import { Button, Icon, SectionHeader, TextField } from '../../../ui'
+import { Button, Icon, SectionHeader } from '../../../ui'
 import { PlantDrawing } from '../../../ui/plants'
 import { DialogRow } from '../../components/DialogRow'
+import { NoteRow } from '../../components/NoteRow'
 import { CountRow } from './CountRow'
 import { DateDialog } from './DateDialog'
 
@@ -57,20 +57,16 @@ export function VisitForm({ draft, onChange }) {
           onChange={count => onChange({ [name]: count })}
         />
       ))}
-      <View style={styles.note}>
-        <TextField
-          multiline
-          label={t('visits.editor.note')}
-          value={draft.note}
-          limit={TEXT_LIMITS.visitNote}
-          onChangeText={note => onChange({ note })}
-        />
-      </View>
+      <NoteRow
+        {...t('finds.note', { returnObjects: true })}
+        value={draft.note}
+        limit={TEXT_LIMITS.visitNote}
+        onSave={note => onChange({ note })}
+      />
     </>
   )
 }
 
 const createStyles = ({ spacing }) => ({
-  heading: { paddingTop: spacing.two },
-  note: { padding: spacing.two, paddingBottom: 0 }
+  heading: { paddingTop: spacing.two }
 })

@@ -6,16 +6,19 @@ import { commitChanges, planRemoval, planSave, requireRecord } from '../../recor
 
 const EDITABLE_FIELDS = ['spotId', 'date', 'plantCounts', 'rootsDug', 'seedsPlanted', 'note']
 
-function createVisit(now) {
+/** Returns the editable fields of a new visit: today, with zero counts. */
+export function createVisitDefaults() {
   return {
-    id: uuid.v4(),
-    date: lightFormat(now, 'yyyy-MM-dd'),
+    date: lightFormat(new Date(), 'yyyy-MM-dd'),
     plantCounts: { oneProng: 0, twoProng: 0, threeProng: 0, fourProng: 0 },
     rootsDug: 0,
     seedsPlanted: 0,
-    note: '',
-    createdAt: now.toISOString()
+    note: ''
   }
+}
+
+function createVisit(now) {
+  return { id: uuid.v4(), ...createVisitDefaults(), createdAt: now.toISOString() }
 }
 
 /**

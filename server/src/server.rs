@@ -1,12 +1,15 @@
 //! The listener and its lifecycle.
 
-use std::{net::SocketAddr, sync::Arc};
+use std::{io, net::SocketAddr, sync::Arc};
 
 use anyhow::Context;
 use axum_server::Handle;
 use hyper_util::rt::TokioTimer;
 use sqlx::PgPool;
-use tokio::{net::TcpListener, sync::Semaphore};
+use tokio::{
+    net::{TcpListener, TcpSocket, lookup_host},
+    sync::Semaphore,
+};
 
 use crate::{
     config::Config,
@@ -20,6 +23,10 @@ use crate::{
 /// hyper's default of about 400 KiB per connection dominates memory use at hundreds of
 /// connections. `axum::serve` cannot change it, which is the reason for using axum-server.
 const CONNECTION_BUFFER_BYTES: usize = 32 * 1024;
+
+/// `TcpListener::bind` uses 128. When a burst of connections overflows that, the kernel delays
+/// them by seconds and resets some.
+const LISTEN_BACKLOG: u32 = 1024;
 
 /// A server that has bound its address but does not answer yet.
 pub struct Server {
@@ -43,7 +50,7 @@ impl Server {
         let used_bytes = database::sum_byte_counts(&pool)
             .await
             .context("cannot count the storage usage")?;
-        let listener = TcpListener::bind(&config.bind_address)
+        let listener = bind_listener(&config.bind_address)
             .await
             .with_context(|| format!("cannot listen on {} (BIND_ADDRESS)", config.bind_address))?;
 
@@ -98,4 +105,17 @@ impl Server {
         )?;
         Ok(())
     }
+}
+
+/// Listens on the first address that `bind_address` resolves to.
+async fn bind_listener(bind_address: &str) -> io::Result<TcpListener> {
+    let address = lookup_host(bind_address).await?.next();
+    let address = address.ok_or(io::ErrorKind::AddrNotAvailable)?;
+    let socket = match address {
+        SocketAddr::V4(_) => TcpSocket::new_v4()?,
+        SocketAddr::V6(_) => TcpSocket::new_v6()?,
+    };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(LISTEN_BACKLOG)
 }

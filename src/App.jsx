@@ -13,7 +13,7 @@ import { RootNavigator } from './navigation'
 import { StartupGate, UnexpectedErrorScreen } from './screens/StartupScreens'
 import { createAppStore, startApp, stopApp } from './store'
 import { useSystemTheme } from './styles'
-import { ToastProvider } from './ui'
+import { DialogBackground, ToastProvider } from './ui'
 
 const FILL = { flex: 1 }
 
@@ -45,7 +45,9 @@ export function App({ services, appearance }) {
                   <PaperProvider theme={theme}>
                     <ErrorBoundary FallbackComponent={UnexpectedErrorScreen}>
                       <StartupGate>
-                        <RootNavigator />
+                        <DialogBackground>
+                          <RootNavigator />
+                        </DialogBackground>
                       </StartupGate>
                     </ErrorBoundary>
                   </PaperProvider>

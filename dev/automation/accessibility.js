@@ -7,12 +7,19 @@ export async function findAccessibilityViolations(page) {
   await page.evaluate(axe.source)
   const { violations } = await page.evaluate(
     tags =>
-      window.axe.run(document.querySelector('#phone [role=dialog]') ?? '#phone', {
-        runOnly: tags,
-        resultTypes: ['violations'],
-        // Keyboard focus on scroll containers is a browser concern; native scroll views need none.
-        rules: { 'scrollable-region-focusable': { enabled: false } }
-      }),
+      window.axe.run(
+        {
+          include: [document.querySelector('#phone [role=dialog]') ?? '#phone'],
+          // axe reads CSS `color`, not SVG `fill`. The palette test covers the contrast of these labels.
+          exclude: ['svg text']
+        },
+        {
+          runOnly: tags,
+          resultTypes: ['violations'],
+          // Keyboard focus on scroll containers is a browser concern; native scroll views need none.
+          rules: { 'scrollable-region-focusable': { enabled: false } }
+        }
+      ),
     WCAG_TAGS
   )
   return violations.flatMap(({ id, nodes }) =>

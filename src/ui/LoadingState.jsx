@@ -4,14 +4,17 @@ import { ActivityIndicator } from 'react-native-paper'
 import { useStyles } from '../styles'
 import { Text } from './Text'
 
-export function LoadingState({ message }) {
+/** A centered spinner above an optional `message`. `label` is its accessible name. */
+export function LoadingState({ message, label = message }) {
   const styles = useStyles(createStyles)
   return (
     <View style={styles.container}>
-      <ActivityIndicator size={36} aria-label={message} />
-      <Text color="onSurfaceVariant" style={styles.message}>
-        {message}
-      </Text>
+      <ActivityIndicator size={36} aria-label={label} />
+      {Boolean(message) && (
+        <Text color="onSurfaceVariant" style={styles.message}>
+          {message}
+        </Text>
+      )}
     </View>
   )
 }

@@ -14,13 +14,13 @@ export function exceedsLimit(text, limit) {
  * A labelled input that counts user-perceived characters. It never truncates: text past `limit`
  * stays in the field with an error, and the form must refuse to save while `exceedsLimit`.
  */
-export function TextField({ label, value, limit, multiline = false, ...props }) {
+export function TextField({ label, value, limit, errorMessage, multiline = false, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { colors, dark } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   const count = countCharacters(value)
-  const isTooLong = count > limit
+  const error = count > limit ? t('common.tooLong', { count: count - limit, limit }) : errorMessage
   return (
     <View style={styles.field}>
       <Text variant="labelSmall" color="onSurfaceVariant" aria-hidden>
@@ -40,14 +40,12 @@ export function TextField({ label, value, limit, multiline = false, ...props }) 
           styles.input,
           multiline && styles.multiline,
           isFocused && styles.focused,
-          isTooLong && styles.invalid
+          Boolean(error) && styles.invalid
         ]}
         {...props}
       />
-      <Text variant="caption" color={isTooLong ? 'error' : 'onSurfaceVariant'} style={styles.count}>
-        {isTooLong
-          ? t('common.tooLong', { count: count - limit, limit })
-          : t('common.characterCount', { length: count, limit })}
+      <Text variant="caption" color={error ? 'error' : 'onSurfaceVariant'} style={styles.count}>
+        {error ?? t('common.characterCount', { length: count, limit })}
       </Text>
     </View>
   )

@@ -43,5 +43,6 @@ export const SCAN_STATES = [
   createState('camera-error', { cameraMode: 'failing' }, 'The camera did not start'),
   createState('detector-unavailable', { modelMode: 'corrupt' }, 'Detector unavailable'),
   createState('low-battery', { batteryPercent: 12 }, 'Battery below 15%'),
-  createState('no-torch', { hasTorch: false }, 'No light')
+  createState('approximate-location', { location: 'approximate' }, 'Precise location is off'),
+  createState('no-torch', { hasTorch: false }, 'sweep slowly')
 ]

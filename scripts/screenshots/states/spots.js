@@ -31,7 +31,7 @@ export const SPOT_STATES = [
     device: { lat: 38.1234, lon: -80.54328 }
   }),
   createDetailState('no-fix', [OPEN_POPLAR], 'Waiting for a GPS', { device: { hasFix: false } }),
-  createDetailState('no-permission', [OPEN_POPLAR], 'Location access is off', {
+  createDetailState('no-permission', [OPEN_POPLAR], 'Precise location is off', {
     device: { location: 'denied' }
   }),
   createDetailState('no-compass', [OPEN_POPLAR], 'no compass', { device: { hasCompass: false } }),

@@ -16,7 +16,7 @@ const STEP_COUNT = TRAITS.length + 1
 
 export function CheckPlantScreen({ navigation, route }) {
   const { t } = useTranslation()
-  const dispatch = useReportingDispatch()
+  const dispatchReporting = useReportingDispatch()
   const find = useRouteRecord(selectFindById, route.params.findId)
   const [stepIndex, setStepIndex] = useState(0)
   const [answers, setAnswers] = useState({})
@@ -27,7 +27,7 @@ export function CheckPlantScreen({ navigation, route }) {
 
   async function saveVerdict() {
     setIsSaving(true)
-    const isSaved = await dispatch(updateFind(find.id, { verdict }))
+    const isSaved = await dispatchReporting(updateFind(find.id, { verdict }))
     setIsSaving(false)
     // The user may have left during the write, and goBack would then close another screen.
     if (isSaved && navigation.isFocused()) navigation.goBack()

@@ -80,6 +80,21 @@ describe('Pin', () => {
     expect(permissions.statuses.location).toBe('granted')
   })
 
+  test('links to the system settings after the prompt is refused', async () => {
+    const { permissions } = await renderApp({ permissions: { location: 'undetermined' } })
+    permissions.promptAnswers.location = 'denied'
+    await press('Pin')
+    await press('Open settings')
+
+    expect(permissions.openSettingsCount).toBe(1)
+  })
+
+  test('is preceded by a warning while location is approximate', async () => {
+    await renderApp({ permissions: { location: 'approximate' } })
+
+    expect(screen.getByText('Precise location is off')).toBeOnTheScreen()
+  })
+
   test('shows an error, and no success, when the write fails', async () => {
     const { faults } = await renderWithFix()
     faults.failOperations('storage.setMany')
@@ -97,6 +112,35 @@ describe('Photo', () => {
     await press('Photo')
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+  })
+
+  test('dismisses the Undo of a pin that waited for the same fix', async () => {
+    const services = await renderApp()
+    await startCamera(services)
+    await press('Pin')
+    await press('Photo')
+    await emitFix(services)
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+  })
+
+  test('flags a new spot with an accuracy worse than 50 m', async () => {
+    await emitFix(await renderWithFix(), 0, { accuracyM: 3000 })
+    await press('Photo')
+
+    expect(screen.getByText('Low accuracy')).toBeOnTheScreen()
+  })
+
+  test('keeps the camera running on another tab until the capture ends', async () => {
+    const { camera } = await renderWithFix()
+    camera.capturePhoto = () => new Promise(() => {})
+    await press('Photo')
+    await openTab('Guide')
+    expect(camera.previewProps.isActive).toBe(true)
+
+    await advanceTime(3000)
+
+    expect(camera.previewProps.isActive).toBe(false)
   })
 
   test('stores no peak confidence while the detector is unavailable', async () => {

@@ -1,9 +1,11 @@
 import { useRef } from 'react'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { useIsScreenActive, useKeepAwake, usePositionWatch, useServices } from '../../hooks'
+import { selectIsForeground } from '../../store'
 import { DarkThemeProvider, useStyles } from '../../styles'
-import { CameraUnavailable } from './components/CameraUnavailable'
+import { CameraStatus } from './components/CameraStatus'
 import { ControlPanel } from './components/ControlPanel'
 import { DetectionOverlay } from './components/DetectionOverlay'
 import { FocusArea } from './components/FocusArea'
@@ -20,11 +22,12 @@ export function ScanScreen() {
   const styles = useStyles(createStyles)
   const cameraRef = useRef(null)
   const isActive = useIsScreenActive()
+  const isForeground = useSelector(selectIsForeground)
   const session = useCameraSession(isActive)
   const isScanning = isActive && session.status === 'scanning'
   const { feed, handleDetection } = useDetectionFeed(isScanning)
   const batterySaver = useBatterySaver(isScanning)
-  const [pin, isPinning] = usePin()
+  const [pinPosition, isPinning] = usePin()
   const shutter = useShutter({
     cameraRef,
     getPeakConfidence: () => (isScanning ? feed.getPeakConfidence(performance.now()) : null)
@@ -40,7 +43,8 @@ export function ScanScreen() {
             <camera.Preview
               key={session.previewKey}
               ref={cameraRef}
-              isActive={isActive}
+              // Stopping the camera would abort a capture, so a tab change waits for it.
+              isActive={isActive || (isForeground && shutter.isCapturing)}
               isTorchOn={session.isTorchOn}
               frameStride={batterySaver.isEnabled ? 2 : 1}
               onDetection={handleDetection}
@@ -54,9 +58,7 @@ export function ScanScreen() {
         )}
         <TopBar feed={feed} status={session.status} />
         <View style={styles.middle}>
-          {!session.hasPreview && (
-            <CameraUnavailable status={session.status} onRetry={session.restart} />
-          )}
+          <CameraStatus status={session.status} onRetry={session.restartCamera} />
           <ScanMessages
             feed={feed}
             session={session}
@@ -70,7 +72,7 @@ export function ScanScreen() {
           session={session}
           shutter={shutter}
           isPinning={isPinning}
-          onPin={pin}
+          onPin={pinPosition}
         />
       </View>
     </DarkThemeProvider>

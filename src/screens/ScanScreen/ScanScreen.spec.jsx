@@ -64,6 +64,15 @@ describe('detection', () => {
     expect(screen.getByText('0%')).toBeOnTheScreen()
   })
 
+  test('clears the box and disables Photo while the camera is interrupted', async () => {
+    const services = await renderScanning()
+    await deliverFrames(services, 0.9, 5)
+    await runAction(() => services.camera.previewProps.onStopped())
+
+    expect(queryBox()).toBeNull()
+    expect(screen.getByRole('button', { name: 'Photo' })).toBeDisabled()
+  })
+
   test('does not re-render the screen for a frame', async () => {
     const services = await renderScanning()
     const propsBefore = services.camera.previewProps

@@ -14,7 +14,7 @@ export function createDetectionFeed() {
   let snapshot = EMPTY_SNAPSHOT
   let boxesSeenAtMs = -Infinity
 
-  function publish(nextSnapshot) {
+  function publishSnapshot(nextSnapshot) {
     snapshot = nextSnapshot
     listeners.forEach(listener => listener())
   }
@@ -32,7 +32,7 @@ export function createDetectionFeed() {
     pushDetection({ score, boxes }, { threshold, timestampMs }) {
       const { confidence, shouldChime } = tracker.update({ score, threshold, timestampMs })
       const confidentBoxes = boxes.filter(box => box.score >= threshold)
-      publish({
+      publishSnapshot({
         confidence,
         isDetected: confidence >= threshold,
         boxes: getDisplayedBoxes(confidentBoxes, timestampMs)
@@ -42,7 +42,7 @@ export function createDetectionFeed() {
 
     reset() {
       tracker.reset()
-      publish(EMPTY_SNAPSHOT)
+      publishSnapshot(EMPTY_SNAPSHOT)
     },
 
     getPeakConfidence: nowMs => tracker.getPeakConfidence(nowMs),

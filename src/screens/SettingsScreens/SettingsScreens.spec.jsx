@@ -148,6 +148,12 @@ describe('contribution', () => {
   })
 })
 
+test('Settings says that losing the phone or uninstalling loses the spots', async () => {
+  await renderSettings()
+
+  expect(screen.getByText(/lose the phone or uninstall the app/)).toBeOnTheScreen()
+})
+
 test('the app and model versions are shown', async () => {
   await renderSettings()
 

@@ -54,6 +54,12 @@ describe('navigation', () => {
     expect(screen.getByText(/^South, 180°/)).toBeOnTheScreen()
   })
 
+  test('says how to calibrate the compass', async () => {
+    await emitFix(await renderSpot(), 120)
+
+    expect(screen.getByText(/figure 8/)).toBeOnTheScreen()
+  })
+
   test('says that it is waiting while there is no fix', async () => {
     await renderSpot()
 

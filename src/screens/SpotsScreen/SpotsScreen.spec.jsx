@@ -78,7 +78,7 @@ test('"Most recent" ignores the position', async () => {
   expect(listSpotNames()).toEqual(['Spot 3', 'Érable', 'Spot 1'])
 })
 
-test('walking updates the distances and leaves the order alone', async () => {
+test('walking updates the distances and does not change the order', async () => {
   const services = await renderSpots()
   await emitFix(services, 0)
   await emitFix(services, 1900)
@@ -155,6 +155,14 @@ test('an area can be renamed', async () => {
   await press('Save')
 
   expect(screen.getByRole('heading', { name: 'Spring hollow' })).toBeOnTheScreen()
+})
+
+test("an area cannot take another area's default name", async () => {
+  await renderSpots()
+  await press('Rename Area 2')
+  await enterText('Area name', 'area 1')
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
 })
 
 test('an unreadable record is reported above the readable spots', async () => {

@@ -9,8 +9,8 @@ const OUTDATED_DISTANCE_M = 30
 
 /**
  * The position that the list is sorted from. So that rows never move under a finger, it follows
- * GPS only once each time the screen gains focus, and not at all after `lock`. From then on
- * `isOutdated` tells the screen to offer `refresh`.
+ * GPS only once each time the screen gains focus, and not at all after `lockOrigin`. From then on
+ * `isOutdated` tells the screen to offer `refreshOrigin`.
  */
 export function useSortOrigin() {
   const store = useStore()
@@ -24,17 +24,17 @@ export function useSortOrigin() {
     return !origin || getDistanceM(origin, fix) > Math.max(OUTDATED_DISTANCE_M, fix.accuracyM)
   })
 
-  const refresh = useCallback(() => setOrigin(selectFix(store.getState())), [store])
-  const lock = useCallback(() => {
+  const refreshOrigin = useCallback(() => setOrigin(selectFix(store.getState())), [store])
+  const lockOrigin = useCallback(() => {
     isLocked.current = true
   }, [])
 
   useEffect(() => {
     if (!isFocused) isLocked.current = false
     if (!hasFix || isLocked.current) return
-    refresh()
-    lock()
-  }, [isFocused, hasFix, refresh, lock])
+    refreshOrigin()
+    lockOrigin()
+  }, [isFocused, hasFix, refreshOrigin, lockOrigin])
 
-  return { origin, isOutdated, refresh, lock }
+  return { origin, isOutdated, refreshOrigin, lockOrigin }
 }

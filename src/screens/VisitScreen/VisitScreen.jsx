@@ -35,7 +35,7 @@ export function VisitScreen({ navigation, route }) {
   const hasChanges = !shallowEqual(flattenDraft(draft), flattenDraft(initialDraft))
   const discardDialogProps = useDiscardGuard(hasChanges && !isFinished)
 
-  // An effect, because the guard must have been lifted before the screen can close.
+  // An effect, because the guard must be disabled before the screen can close.
   useEffect(() => {
     if (isFinished) navigation.goBack()
   }, [isFinished, navigation])

@@ -70,6 +70,7 @@ const createStyles = ({ spacing, sizes }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
     marginTop: spacing.half

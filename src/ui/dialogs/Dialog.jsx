@@ -5,6 +5,7 @@ import { useStyles } from '../../styles'
 import { Button } from '../Button'
 import { Callout } from '../Callout'
 import { Text } from '../Text'
+import { useHiddenBackground } from './DialogBackground'
 
 /**
  * A modal dialog, shown while it is mounted. `actions` is a list of button props, and
@@ -12,6 +13,7 @@ import { Text } from '../Text'
  */
 export function Dialog({ title, message, errorMessage, actions, onDismiss, children }) {
   const styles = useStyles(createStyles)
+  useHiddenBackground()
   return (
     <Portal>
       <Modal visible onDismiss={onDismiss} style={styles.modal} contentContainerStyle={styles.card}>

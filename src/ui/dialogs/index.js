@@ -1,5 +1,6 @@
 export { ConfirmDialog } from './ConfirmDialog'
 export { Dialog } from './Dialog'
+export { DialogBackground } from './DialogBackground'
 export { DiscardDialog } from './DiscardDialog'
 export { RadioDialog } from './RadioDialog'
 export { TextDialog } from './TextDialog'

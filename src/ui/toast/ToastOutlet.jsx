@@ -21,7 +21,7 @@ export function ToastOutlet({ placeholder = null, style }) {
   )
 }
 
-function Toast({ message, icon, isError = false, badge, action, style }) {
+function Toast({ message, detail, icon, isError = false, badge, action, style }) {
   const styles = useStyles(createStyles)
   const setToast = useSetToast()
   const dismissGesture = useFlingGesture({
@@ -44,6 +44,11 @@ function Toast({ message, icon, isError = false, badge, action, style }) {
         />
         <View style={styles.texts}>
           <Text color="onCamera">{message}</Text>
+          {detail && (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {detail}
+            </Text>
+          )}
           {badge && <Badge label={badge} tone="error" />}
         </View>
         {action && (

@@ -26,7 +26,8 @@ export function ToastProvider({ children }) {
 
 /**
  * Returns the function that replaces the current toast with
- * `{ message, icon, isError, badge, action: { label, onPress } }`, or hides it when given null.
+ * `{ message, detail, icon, isError, badge, action: { label, onPress } }`, or hides it when given
+ * null. Like any state setter, it also accepts a function of the current toast.
  */
 export function useSetToast() {
   return useContext(SetToastContext)

@@ -16,7 +16,7 @@ export function ConfidenceMeter({ feed, status, style }) {
   const confidence = useFeedValue(feed, 'confidence')
   const isDetected = useFeedValue(feed, 'isDetected')
   const label = t(`scan.status.${isDetected ? 'detected' : status}`)
-  const percent = formatPercent(status === 'scanning' ? confidence : null)
+  const percent = status === 'scanning' ? formatPercent(confidence) : ''
 
   return (
     <View
@@ -26,13 +26,15 @@ export function ConfidenceMeter({ feed, status, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(confidence * 100)}
-      aria-valuetext={`${label}, ${percent}`}
+      aria-valuetext={`${label} ${percent}`}
       style={style}
     >
       <View style={styles.texts}>
-        <Text variant="figureMedium" color={isDetected ? 'detection' : 'onCamera'}>
-          {percent}
-        </Text>
+        {percent !== '' && (
+          <Text variant="figureMedium" color={isDetected ? 'detection' : 'onCamera'}>
+            {percent}
+          </Text>
+        )}
         <Text variant="status" color="onCamera">
           {label}
         </Text>
@@ -47,8 +49,15 @@ export function ConfidenceMeter({ feed, status, style }) {
   )
 }
 
-const createStyles = ({ colors, spacing, radii }) => ({
-  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.one },
+const createStyles = ({ colors, spacing, radii, typography }) => ({
+  texts: {
+    minHeight: typography.figureMedium.lineHeight,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.one
+  },
   track: {
     height: 6,
     marginTop: spacing.half,

@@ -29,7 +29,7 @@ export function ControlPanel({ feed, session, shutter, isPinning, onPin }) {
         feed={feed}
         isPending={shutter.isCapturing}
         disabled={!session.isCameraRunning}
-        onPress={shutter.capture}
+        onPress={shutter.takePhoto}
       />
       <ToggleButton
         isOn={session.isTorchOn}

@@ -13,7 +13,7 @@ export function UnsavedPhotoBanner({ findId, libraryResult, onDismiss }) {
     <Callout
       role="alert"
       icon={isStorageError ? 'alert-circle' : 'image-lock'}
-      tone={isStorageError ? 'error' : 'warning'}
+      tone={isStorageError ? 'error' : 'neutral'}
       title={t(`scan.${name}.title`)}
       message={t(`scan.${name}.message`)}
       actions={[{ label: t('scan.notNow'), onPress: onDismiss }, saveAction]}

@@ -14,7 +14,7 @@ function getScanStatus(isPermitted, { cameraStatus, detectorStatus }) {
 
 /**
  * Tracks the camera, its torch and the detector. `status` is `'cameraDenied'`, `'cameraFailed'`,
- * `'detectorUnavailable'`, `'loading'` or `'scanning'`. `restart` changes `previewKey`, which
+ * `'detectorUnavailable'`, `'loading'` or `'scanning'`. `restartCamera` changes `previewKey`, which
  * remounts the preview and so reloads the model.
  */
 export function useCameraSession(isActive) {
@@ -30,15 +30,28 @@ export function useCameraSession(isActive) {
     setSession(current => (current.cameraStatus === 'failed' ? INITIAL_SESSION : current))
   }, [isActive])
 
-  const update = useCallback(changes => setSession(current => ({ ...current, ...changes })), [])
-  const onStarted = useCallback(
-    ({ hasTorch }) => update({ cameraStatus: 'running', hasTorch }),
-    [update]
+  const updateSession = useCallback(
+    changes => setSession(current => ({ ...current, ...changes })),
+    []
   )
-  const onError = useCallback(() => update({ cameraStatus: 'failed' }), [update])
-  const onDetectorStatus = useCallback(detectorStatus => update({ detectorStatus }), [update])
+  const onStarted = useCallback(
+    ({ hasTorch }) => updateSession({ cameraStatus: 'running', hasTorch }),
+    [updateSession]
+  )
+  const onStopped = useCallback(
+    () =>
+      setSession(current =>
+        current.cameraStatus === 'running' ? { ...current, cameraStatus: 'starting' } : current
+      ),
+    []
+  )
+  const onError = useCallback(() => updateSession({ cameraStatus: 'failed' }), [updateSession])
+  const onDetectorStatus = useCallback(
+    detectorStatus => updateSession({ detectorStatus }),
+    [updateSession]
+  )
 
-  function restart() {
+  function restartCamera() {
     setSession(INITIAL_SESSION)
     setIsTorchOn(false)
     setPreviewKey(key => key + 1)
@@ -53,7 +66,7 @@ export function useCameraSession(isActive) {
     isTorchOn: isTorchOn && isCameraRunning,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     previewKey,
-    previewCallbacks: { onStarted, onError, onDetectorStatus },
-    restart
+    previewCallbacks: { onStarted, onStopped, onError, onDetectorStatus },
+    restartCamera
   }
 }

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react'
 
-/** Returns `[run, isPending]`. `run` does nothing while an earlier `action` is pending. */
+/** Returns `[runAction, isPending]`. `runAction` does nothing while an earlier `action` is pending. */
 export function useExclusiveAction(action) {
   const [isPending, setIsPending] = useState(false)
   // A second tap can arrive before the state update has rendered.
   const isPendingRef = useRef(false)
 
-  async function run() {
+  async function runAction() {
     if (isPendingRef.current) return
     isPendingRef.current = true
     setIsPending(true)
@@ -18,5 +18,5 @@ export function useExclusiveAction(action) {
     }
   }
 
-  return [run, isPending]
+  return [runAction, isPending]
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch, useStore } from 'react-redux'
 
-import { useReportingDispatch, useServices, useUnits } from '../../../hooks'
+import { useServices, useUnits } from '../../../hooks'
 import { formatAccuracy, getErrorMessage } from '../../../i18n'
 import {
   hasLowAccuracy,
@@ -13,39 +13,50 @@ import {
 import { useSetToast } from '../../../ui'
 import { useExclusiveAction } from './useExclusiveAction'
 
-/** Returns `[pin, isPending]` for the Pin button. The result appears in a toast. */
+/** Returns `[pinPosition, isPending]` for the Pin button. The result appears in a toast. */
 export function usePin() {
   const { t } = useTranslation()
   const { permissions } = useServices()
+  const store = useStore()
   const dispatch = useDispatch()
-  const dispatchReporting = useReportingDispatch()
   const setToast = useSetToast()
   const units = useUnits()
-  const permission = useSelector(state => selectPermissions(state).location)
+  const getPermission = () => selectPermissions(store.getState()).location
+
+  function showErrorToast(error) {
+    const toast = { isError: true, message: getErrorMessage(error) }
+    if (error.code === 'no-fix') {
+      toast.detail = t(`scan.pin.noFixCauses.${getPermission()}`)
+      if (['denied', 'approximate'].includes(getPermission())) {
+        toast.action = { label: t('common.openSettings'), onPress: permissions.openSettings }
+      }
+    }
+    setToast(toast)
+  }
+
+  async function undoSpot(spotId) {
+    try {
+      const isRemoved = await dispatch(undoPin(spotId))
+      setToast({ icon: 'undo', message: t(isRemoved ? 'scan.pin.removed' : 'scan.pin.kept') })
+    } catch (error) {
+      showErrorToast(error)
+    }
+  }
 
   function showSavedToast(spot) {
     setToast({
+      pinnedSpotId: spot.id,
       icon: 'map-marker-check',
       message: t('scan.pin.saved', { accuracy: formatAccuracy(spot.accuracyM, units) }),
       badge: hasLowAccuracy(spot) ? t('common.lowAccuracy') : null,
-      action: { label: t('scan.pin.undo'), onPress: () => dispatchReporting(undoPin(spot.id)) }
-    })
-  }
-
-  function showErrorToast(error) {
-    const settingsAction = { label: t('common.openSettings'), onPress: permissions.openSettings }
-    setToast({
-      isError: true,
-      message: getErrorMessage(error),
-      badge: permission === 'denied' ? t('scan.pin.locationOff') : null,
-      action: permission === 'denied' ? settingsAction : null
+      action: { label: t('scan.pin.undo'), onPress: () => undoSpot(spot.id) }
     })
   }
 
   return useExclusiveAction(async () => {
     setToast(null)
     try {
-      if (permission === 'undetermined') await dispatch(requestPermission('location'))
+      if (getPermission() === 'undetermined') await dispatch(requestPermission('location'))
       showSavedToast(await dispatch(pinSpot()))
     } catch (error) {
       showErrorToast(error)

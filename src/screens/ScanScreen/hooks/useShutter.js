@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useStore } from 'react-redux'
 
 import { getErrorMessage } from '../../../i18n'
-import { captureFind } from '../../../store'
+import { captureFind, hasLowAccuracy, selectSpotById } from '../../../store'
 import { useSetToast } from '../../../ui'
 import { useExclusiveAction } from './useExclusiveAction'
 
@@ -15,17 +15,32 @@ import { useExclusiveAction } from './useExclusiveAction'
 export function useShutter({ cameraRef, getPeakConfidence }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const store = useStore()
   const dispatch = useDispatch()
   const setToast = useSetToast()
   const [unsavedPhoto, setUnsavedPhoto] = useState(null)
 
-  function showFindToast(findId, icon, message) {
+  function createSavedToast(findId) {
     const openFind = () => navigation.navigate('FindDetail', { findId })
-    setToast({ icon, message, action: { label: t('scan.shutter.view'), onPress: openFind } })
+    return {
+      icon: 'image-check',
+      message: t('scan.shutter.saved'),
+      action: { label: t('scan.shutter.view'), onPress: openFind }
+    }
   }
 
-  const [capture, isCapturing] = useExclusiveAction(async () => {
-    // This also dismisses a pin's Undo, because the photo may link to that spot.
+  function reportLocation(savedToast, { spotId, isNewSpot }) {
+    if (spotId === null) {
+      setToast({ ...savedToast, icon: 'map-marker-off', message: t('scan.shutter.noLocation') })
+    } else if (isNewSpot && hasLowAccuracy(selectSpotById(store.getState(), spotId))) {
+      setToast({ ...savedToast, badge: t('common.lowAccuracy') })
+    } else {
+      // A pin that the photo links to can no longer be undone.
+      setToast(toast => (toast?.pinnedSpotId === spotId ? savedToast : toast))
+    }
+  }
+
+  const [takePhoto, isCapturing] = useExclusiveAction(async () => {
     setToast(null)
     try {
       const { findId, libraryResult, locationResult } = await dispatch(
@@ -34,15 +49,14 @@ export function useShutter({ cameraRef, getPeakConfidence }) {
           peakConfidence: getPeakConfidence()
         })
       )
+      const savedToast = createSavedToast(findId)
       setUnsavedPhoto(libraryResult === 'saved' ? null : { findId, libraryResult })
-      if (libraryResult === 'saved') showFindToast(findId, 'image-check', t('scan.shutter.saved'))
-      locationResult.then(({ spotId }) => {
-        if (spotId === null) showFindToast(findId, 'map-marker-off', t('scan.shutter.noLocation'))
-      })
+      if (libraryResult === 'saved') setToast(savedToast)
+      locationResult.then(location => reportLocation(savedToast, location))
     } catch (error) {
       setToast({ isError: true, message: getErrorMessage(error) })
     }
   })
 
-  return { capture, isCapturing, unsavedPhoto, dismissUnsavedPhoto: () => setUnsavedPhoto(null) }
+  return { takePhoto, isCapturing, unsavedPhoto, dismissUnsavedPhoto: () => setUnsavedPhoto(null) }
 }

@@ -18,7 +18,7 @@ export function SpotList({ areas, filters, onChangeFilters, onSelectSpot }) {
   const styles = useStyles(createStyles)
   const [sort, setSort] = useState('distance')
   const [renamedCluster, setRenamedCluster] = useState(null)
-  const { origin, isOutdated, refresh, lock } = useSortOrigin()
+  const { origin, isOutdated, refreshOrigin, lockOrigin } = useSortOrigin()
   const isByDistance = sort === 'distance'
   const sortOrigin = isByDistance ? origin : null
   const sortedAreas = useMemo(() => sortAreas(areas, sortOrigin), [areas, sortOrigin])
@@ -32,7 +32,7 @@ export function SpotList({ areas, filters, onChangeFilters, onSelectSpot }) {
     )
 
   return (
-    <View testID="spot-list" style={styles.list} onTouchStart={lock}>
+    <View testID="spot-list" style={styles.list} onTouchStart={lockOrigin}>
       <HeadingProvider>
         <RecordList
           rows={rows}
@@ -63,7 +63,7 @@ export function SpotList({ areas, filters, onChangeFilters, onSelectSpot }) {
         <Button
           icon="sort"
           label={t('spots.sortFromHere')}
-          onPress={refresh}
+          onPress={refreshOrigin}
           style={styles.refresh}
         />
       )}

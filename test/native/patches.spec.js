@@ -16,3 +16,19 @@ describe.each(readdirSync(resolvePath('patches')))('patches/%s', fileName => {
     expect(preamble).toMatch(/\S\nUpstream: https:\/\/github\.com\//)
   })
 })
+
+describe('the patched sources', () => {
+  it('request high-accuracy positions from GPS on Android', () => {
+    const source = readText(
+      'node_modules/react-native-geolocation-service/android/src/main/java/com/agontuk/RNFusedLocation/LocationManagerProvider.java'
+    )
+
+    expect(source).toMatch(
+      /LocationAccuracy\.high && canUseGps\(\)\) {\s+return LocationManager\.GPS_PROVIDER/
+    )
+  })
+
+  it('observe no audio session notification on iOS', () => {
+    expect(readText('node_modules/react-native-sound/ios/RNSound.mm')).not.toContain('addObserver')
+  })
+})

@@ -4,6 +4,9 @@ import path from 'node:path'
 
 import { FONT_FAMILIES } from '../../src/styles/typography'
 
+// typography.js imports Platform, which does not load in Jest's node project.
+jest.mock('react-native', () => ({ Platform: { select: () => undefined } }))
+
 export const FONT_DIRECTORY = 'node_modules/@typopro/web-roboto'
 export const FONT_FILE_NAMES = Object.values(FONT_FAMILIES)
   .map(family => `${family}.ttf`)

@@ -19,6 +19,17 @@ describe('Info.plist', () => {
     })
   })
 
+  it('declares one scene, handled by SceneDelegate', () => {
+    expect(info.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' }
+        ]
+      }
+    })
+  })
+
   it('locks portrait', () => {
     expect(info.UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait'])
   })

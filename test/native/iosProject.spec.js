@@ -8,11 +8,17 @@ const project = xcode.project(resolvePath('ios/Threeprong.xcodeproj/project.pbxp
 const { objects } = project.hash.project
 const target = project.getFirstTarget().firstTarget
 const podfile = readText('ios/Podfile')
+const sceneDelegate = readText('ios/Threeprong/SceneDelegate.swift')
 
-const resourcePaths = project
-  .pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid)
-  .files.map(({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path)
-  .map(quotedPath => quotedPath.replaceAll('"', ''))
+const listFilePaths = buildPhase =>
+  buildPhase.files
+    .map(({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path)
+    .map(quotedPath => quotedPath.replaceAll('"', ''))
+
+const resourcePaths = listFilePaths(
+  project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid)
+)
+const sourcePaths = listFilePaths(project.pbxSourcesBuildPhaseObj(project.getFirstTarget().uuid))
 
 describe('the Xcode project', () => {
   it.each(['Debug', 'Release'])('builds app.threeprong for iPhone in %s', name => {
@@ -48,8 +54,20 @@ describe('the Xcode project', () => {
     expect(resourcePaths.filter(path => !existsSync(resolvePath('ios', path)))).toEqual([])
   })
 
+  it('compiles the app delegate and the scene delegate', () => {
+    expect(sourcePaths).toEqual(['Threeprong/AppDelegate.swift', 'Threeprong/SceneDelegate.swift'])
+  })
+})
+
+describe('SceneDelegate', () => {
   it('renders the component that index.js registers', () => {
-    expect(readText('ios/Threeprong/AppDelegate.swift')).toContain(`withModuleName: "${appName}"`)
+    expect(sceneDelegate).toContain(`withModuleName: "${appName}"`)
+  })
+
+  it('creates the window from its scene and shares it with the app delegate', () => {
+    expect(sceneDelegate).toMatch(
+      /UIWindow\(windowScene: windowScene\)\s+appDelegate\.window = window/
+    )
   })
 })
 
@@ -58,6 +76,13 @@ describe('the Podfile', () => {
     expect(podfile).toContain("require_node_script('react-native-permissions/scripts/setup.rb')")
     expect(podfile).toContain(
       "setup_permissions(['Camera', 'LocationAccuracy', 'LocationWhenInUse', 'PhotoLibraryAddOnly'])"
+    )
+  })
+
+  it('raises the deployment target of every pod target', () => {
+    expect(podfile).toContain('installer.pods_project.targets')
+    expect(podfile).toMatch(
+      /post_install do[^]*raise_deployment_targets\(installer, min_ios_version_supported\)/
     )
   })
 

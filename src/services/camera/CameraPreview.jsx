@@ -12,10 +12,20 @@ const PHOTO_OPTIONS = { containerFormat: 'jpeg', targetResolution: CommonResolut
 function ignoreControlError() {}
 
 /** Implements `camera.Preview` of docs/services.md. */
-export function CameraPreview({ ref, files, isTorchOn, onStarted, onError, ...detectorProps }) {
+export function CameraPreview({
+  ref,
+  files,
+  isTorchOn,
+  onStarted,
+  onStopped,
+  onError,
+  ...detectorProps
+}) {
   const { isActive } = detectorProps
   const cameraRef = useRef(null)
+  const isSessionOpenRef = useRef(false)
   const [isRunning, setIsRunning] = useState(false)
+  const [startCount, setStartCount] = useState(0)
   const [viewAspectRatio, setViewAspectRatio] = useState(null)
   const photoOutput = usePhotoOutput(PHOTO_OPTIONS)
   const frameOutput = useDetectorOutput({ ...detectorProps, viewAspectRatio })
@@ -29,19 +39,41 @@ export function CameraPreview({ ref, files, isTorchOn, onStarted, onError, ...de
     [photoOutput, files]
   )
 
-  // Android rejects the call until the camera runs. Stopping the camera turns the torch off.
+  // Android rejects the call until the camera runs. A stop or an interruption turns the torch off,
+  // and startCount restores it even if React batches the stop with the next start.
   useEffect(() => {
     if (!isActive || !isRunning) return
     cameraRef.current.controller.setTorchMode(isTorchOn ? 'on' : 'off').catch(ignoreControlError)
-  }, [isActive, isRunning, isTorchOn])
+  }, [isActive, isRunning, isTorchOn, startCount])
 
   function handleLayout({ nativeEvent: { layout } }) {
     if (layout.width > 0 && layout.height > 0) setViewAspectRatio(layout.width / layout.height)
   }
 
-  function handleStarted() {
+  function reportStarted() {
     setIsRunning(true)
+    setStartCount(count => count + 1)
     onStarted({ hasTorch: cameraRef.current.controller.device.hasTorch })
+  }
+
+  function reportStopped() {
+    setIsRunning(false)
+    onStopped()
+  }
+
+  function handleSessionStarted() {
+    isSessionOpenRef.current = true
+    reportStarted()
+  }
+
+  function handleSessionStopped() {
+    isSessionOpenRef.current = false
+    reportStopped()
+  }
+
+  // An interruption can end while the session is closed. Its next start is reported instead.
+  function handleInterruptionEnded() {
+    if (isSessionOpenRef.current) reportStarted()
   }
 
   return (
@@ -58,8 +90,10 @@ export function CameraPreview({ ref, files, isTorchOn, onStarted, onError, ...de
         // Android's default SurfaceView does not move or clip with the tab pager.
         implementationMode="compatible"
         allowHapticsAndSystemSoundsPlayback
-        onStarted={handleStarted}
-        onStopped={() => setIsRunning(false)}
+        onStarted={handleSessionStarted}
+        onStopped={handleSessionStopped}
+        onInterruptionStarted={reportStopped}
+        onInterruptionEnded={handleInterruptionEnded}
         onError={onError}
       />
     </View>

@@ -23,7 +23,7 @@ const startCamera = () => act(async () => getCameraProps().onStarted())
 function renderPreview(overrides) {
   const controller = { device: { hasTorch: true }, setTorchMode: jest.fn(async () => {}) }
   const nativeCamera = { controller, focusTo: jest.fn(async () => {}) }
-  const callbacks = { onStarted: jest.fn(), onError: jest.fn() }
+  const callbacks = { onStarted: jest.fn(), onStopped: jest.fn(), onError: jest.fn() }
   const props = { ref: createRef(), isActive: true, isTorchOn: false, ...callbacks, ...overrides }
   render(<Preview {...props} />, { createNodeMock: () => nativeCamera })
   const updateProps = changes => screen.rerender(<Preview {...props} {...changes} />)
@@ -74,7 +74,37 @@ describe('camera.Preview', () => {
     expect(onStarted).toHaveBeenCalledWith({ hasTorch: true })
   })
 
-  it('leaves the torch alone until the camera runs', () => {
+  it.each(['onStopped', 'onInterruptionStarted'])('reports %s as a stop', async eventName => {
+    const { onStopped } = renderPreview()
+    await startCamera()
+
+    act(() => getCameraProps()[eventName]())
+
+    expect(onStopped).toHaveBeenCalledTimes(1)
+  })
+
+  it('reports the end of an interruption as a start', async () => {
+    const { onStarted } = renderPreview()
+    await startCamera()
+
+    act(() => getCameraProps().onInterruptionStarted('unknown'))
+    act(() => getCameraProps().onInterruptionEnded())
+
+    expect(onStarted.mock.calls).toEqual([[{ hasTorch: true }], [{ hasTorch: true }]])
+  })
+
+  it('reports no start when an interruption ends while the camera is stopped', async () => {
+    const { onStarted } = renderPreview()
+    await startCamera()
+
+    act(() => getCameraProps().onInterruptionStarted('unknown'))
+    act(() => getCameraProps().onStopped())
+    act(() => getCameraProps().onInterruptionEnded())
+
+    expect(onStarted).toHaveBeenCalledTimes(1)
+  })
+
+  it('does not set the torch until the camera runs', () => {
     const { controller } = renderPreview({ isTorchOn: true })
 
     expect(controller.setTorchMode).not.toHaveBeenCalled()
@@ -95,6 +125,18 @@ describe('camera.Preview', () => {
     await startCamera()
     act(() => getCameraProps().onStopped())
     await startCamera()
+
+    expect(controller.setTorchMode.mock.calls).toEqual([['on'], ['on']])
+  })
+
+  it('restores the torch after an interruption that starts and ends in one render', async () => {
+    const { controller } = renderPreview({ isTorchOn: true })
+    await startCamera()
+
+    act(() => {
+      getCameraProps().onInterruptionStarted('unknown')
+      getCameraProps().onInterruptionEnded()
+    })
 
     expect(controller.setTorchMode.mock.calls).toEqual([['on'], ['on']])
   })

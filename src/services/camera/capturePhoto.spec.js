@@ -3,10 +3,16 @@ import { capturePhoto } from './capturePhoto'
 const files = { prepareWritePath: async name => `/photos/${name}` }
 const RESIZE_OPTIONS = { maxDimension: 2048, quality: 85 }
 
+const flushPromises = () => new Promise(resolve => setImmediate(resolve))
+
 async function captureMockPhoto({ width = 3024, height = 4032 } = {}) {
   const resizedImage = { saveToFileAsync: jest.fn(), dispose: jest.fn() }
   const image = { width, height, resizeAsync: jest.fn(() => resizedImage), dispose: jest.fn() }
-  const nativePhoto = { saveToFileAsync: jest.fn(), toImageAsync: () => image, dispose: jest.fn() }
+  const nativePhoto = {
+    saveToFileAsync: jest.fn(),
+    toImageAsync: jest.fn(async () => image),
+    dispose: jest.fn()
+  }
   const photoOutput = { capturePhoto: jest.fn(async () => nativePhoto) }
   const photo = await capturePhoto(photoOutput, files)
   return { photo, photoOutput, nativePhoto, image, resizedImage }
@@ -40,11 +46,30 @@ describe('capturePhoto', () => {
     expect(resizedImage.saveToFileAsync).toHaveBeenCalledWith('/photos/a.jpg', 'jpg', 85)
   })
 
-  it('releases both images when the write fails', async () => {
+  it('decodes the photo once for all resized copies', async () => {
+    const { photo, nativePhoto } = await captureMockPhoto()
+
+    await Promise.all(['a.jpg', 'b.jpg'].map(name => photo.saveResized(name, RESIZE_OPTIONS)))
+
+    expect(nativePhoto.toImageAsync).toHaveBeenCalledTimes(1)
+  })
+
+  it('disposes no image between writes', async () => {
+    const { photo, image, resizedImage } = await captureMockPhoto()
+
+    await photo.saveResized('a.jpg', RESIZE_OPTIONS)
+
+    expect(image.dispose).not.toHaveBeenCalled()
+    expect(resizedImage.dispose).not.toHaveBeenCalled()
+  })
+
+  it('disposes both images with the photo, also after a failed write', async () => {
     const { photo, image, resizedImage } = await captureMockPhoto()
     resizedImage.saveToFileAsync.mockRejectedValue(new Error('ENOSPC'))
 
     await expect(photo.saveResized('a.jpg', RESIZE_OPTIONS)).rejects.toThrow('ENOSPC')
+    photo.dispose()
+    await flushPromises()
 
     expect(image.dispose).toHaveBeenCalledTimes(1)
     expect(resizedImage.dispose).toHaveBeenCalledTimes(1)
@@ -55,7 +80,7 @@ describe('capturePhoto', () => {
 
     photo.saveResized('a.jpg', RESIZE_OPTIONS)
     photo.dispose()
-    await new Promise(resolve => setImmediate(resolve))
+    await flushPromises()
 
     expect(nativePhoto.dispose.mock.invocationCallOrder[0]).toBeGreaterThan(
       resizedImage.saveToFileAsync.mock.invocationCallOrder[0]

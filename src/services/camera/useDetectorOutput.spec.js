@@ -20,6 +20,14 @@ const DETECTION = { score: 0.9, boxes: [] }
 const getFrameOptions = () => useFrameOutput.mock.lastCall[0]
 const getHandlerOptions = () => createFrameHandler.mock.lastCall[0]
 
+function failFrames(frameCount) {
+  act(() => {
+    for (let index = 0; index < frameCount; index++) {
+      getHandlerOptions().onFailure('Error: Invoke failed')
+    }
+  })
+}
+
 async function renderDetector(overrides) {
   const callbacks = { onDetection: jest.fn(), onDetectorStatus: jest.fn() }
   const props = { isActive: true, frameStride: 1, viewAspectRatio: 0.5, ...callbacks, ...overrides }
@@ -68,13 +76,24 @@ describe('useDetectorOutput', () => {
     expect(getFrameOptions().onFrame).toBeUndefined()
   })
 
-  it('reports unavailable and stops scoring after a frame fails', async () => {
+  it('reports unavailable and stops scoring after 10 consecutive frames fail', async () => {
     const { onDetectorStatus } = await renderDetector()
 
-    act(() => getHandlerOptions().onFailure('Error: Invoke failed'))
+    failFrames(10)
 
     expect(onDetectorStatus).toHaveBeenLastCalledWith('unavailable')
     expect(getFrameOptions().onFrame).toBeUndefined()
+  })
+
+  it('keeps scoring when a successful frame separates the failures', async () => {
+    const { onDetectorStatus } = await renderDetector()
+
+    failFrames(9)
+    getHandlerOptions().onDetection(DETECTION)
+    failFrames(9)
+
+    expect(onDetectorStatus.mock.calls).toEqual([['ready']])
+    expect(getFrameOptions().onFrame).toBeDefined()
   })
 
   it('scores nothing until the view is measured', async () => {

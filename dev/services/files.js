@@ -21,6 +21,7 @@ export async function createFiles() {
       if (!objectUrls.has(blob)) objectUrls.set(blob, URL.createObjectURL(blob))
       return objectUrls.get(blob)
     },
+    hasFile: async name => blobs.has(name),
     listNames: async () => [...blobs.keys()],
     readBytes: async name => new Uint8Array(await getBlob(name).arrayBuffer()),
     async writeBytes(name, bytes) {

@@ -74,7 +74,7 @@ test('groups identical points', () => {
 })
 
 test.each([
-  ['one hollow', 300, 0, 1],
+  ['one dense patch', 300, 0, 1],
   ['two dense patches just beyond the radius', 4, 54.1, 2]
 ])('compares fewer node pairs than there are points for %s', (_, sideM, gapM, groupCount) => {
   const compareNodes = jest.spyOn(kdTree, 'getMinSquaredChord')

@@ -29,6 +29,8 @@ export function createFiles() {
     getUri,
     prepareWritePath,
 
+    hasFile: name => fs.exists(getPath(name)),
+
     async listNames() {
       return (await fs.exists(directory)) ? fs.ls(directory) : []
     },

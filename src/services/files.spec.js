@@ -63,6 +63,13 @@ describe('files', () => {
     expect(ios.excludeFromBackupKey.mock.calls).toEqual(expectedCalls)
   })
 
+  it.each([
+    ['a.jpg', true],
+    ['missing.jpg', false]
+  ])('resolves hasFile(%s) to %s', async (name, expected) => {
+    expect(await files.hasFile(name)).toBe(expected)
+  })
+
   it('lists no names before the first write', async () => {
     expect(await files.listNames()).toEqual([])
   })

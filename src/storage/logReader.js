@@ -12,9 +12,9 @@ export function createLogReader(storage) {
   const tombstoneKeys = new Set()
 
   function addEntry(key, value) {
-    const address = parseKey(key)
-    if (!address) return
-    const { table, id } = address
+    const parsedKey = parseKey(key)
+    if (!parsedKey) return
+    const { table, id } = parsedKey
     const record = decodeRecord(table, value)
     if (record?.id === id) {
       tables[table][id] = Object.freeze(record)

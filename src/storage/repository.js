@@ -6,8 +6,8 @@ import { getSchemaVersion, MIGRATIONS } from './migrations'
 import { openStorage } from './openStorage'
 
 /**
- * The record repository over the `storage` service. Call `open` first, and make every write inside
- * `runExclusive`.
+ * The record repository over the `storage` service. Call `openDatabase` first, and make every write
+ * inside `runExclusive`.
  *
  * Storage has no call that both writes and removes, so a removal is written as a tombstone in the
  * same transaction as the other changes. That makes every change set atomic.
@@ -18,7 +18,7 @@ export function createRepository(storage, migrations = MIGRATIONS) {
   let deferredEntries = {}
   let keysWrittenDuringLoad = null
 
-  async function open() {
+  async function openDatabase() {
     const result = await openStorage(storage, migrations)
     isReadOnly = result.isReadOnly
     deferredEntries = result.deferredEntries
@@ -66,8 +66,8 @@ export function createRepository(storage, migrations = MIGRATIONS) {
 
   /** Returns the id of every stored record of `table`, loaded or not. */
   async function listIds(table) {
-    const addresses = (await storage.getAllKeys()).map(parseKey)
-    return addresses.filter(address => address?.table === table).map(address => address.id)
+    const parsedKeys = (await storage.getAllKeys()).map(parseKey)
+    return parsedKeys.filter(parsedKey => parsedKey?.table === table).map(({ id }) => id)
   }
 
   /**
@@ -89,5 +89,5 @@ export function createRepository(storage, migrations = MIGRATIONS) {
     }
   }
 
-  return { open, runExclusive, writeChanges, deferChanges, resetStorage, listIds, loadLog }
+  return { openDatabase, runExclusive, writeChanges, deferChanges, resetStorage, listIds, loadLog }
 }

@@ -22,7 +22,7 @@ const getEntry = key => services.disk.entries.get(key)
 
 async function openRepository(migrations) {
   const repository = createRepository(services.storage, migrations)
-  return { ...repository, ...(await repository.open()) }
+  return { ...repository, ...(await repository.openDatabase()) }
 }
 
 async function readLog(repository) {

@@ -37,7 +37,6 @@ function createSession() {
     isStarted: false,
     stopCallbacks: new Set(),
     pendingLoad: null,
-    pendingPin: null,
     lastPinnedSpotId: null,
     pendingLibrarySaves: new Map(),
     reservedFileNames: new Set()

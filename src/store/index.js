@@ -6,7 +6,6 @@ export {
   THRESHOLD_RANGE,
   UNIT_SYSTEMS
 } from '../storage'
-export { UPLOAD_ERROR_CODES } from '../upload'
 export { renameCluster, selectAllClusters, selectClusterById, selectClusterCount } from './clusters'
 export { createAppStore } from './createAppStore'
 export { ERROR_CODES } from './errors'
@@ -17,14 +16,13 @@ export {
   dismissUnlocatedFindNotice,
   saveFindToLibrary,
   selectFindById,
-  selectFindCount,
   selectFindsBySpotId,
   selectFindsByTime,
   selectUnlocatedFindNoticeId,
   updateFind
 } from './finds'
 export { TEXT_LIMITS } from './input'
-export { requestPermission, selectCanUseLocation, selectPermissions } from './permissions'
+export { requestPermission, selectPermissions } from './permissions'
 export { selectFix, watchPosition } from './position'
 export {
   selectIsForeground,
@@ -54,7 +52,6 @@ export {
   selectAllSpots,
   selectSpotById,
   selectSpotCount,
-  selectSpotsByClusterId,
   undoPin,
   updateSpot
 } from './spots'

@@ -1,17 +1,14 @@
-/** The values of an upload item's `lastError`. They are stored, so never rename one. */
-export const UPLOAD_ERROR_CODES = [
-  'network',
-  'timeout',
-  'server-unavailable',
-  'unexpected-response',
-  'rejected',
-  'file-missing'
-]
+/**
+ * The values of an upload item's `lastError`. They are stored, so never rename one.
+ *
+ * @typedef {'network' | 'timeout' | 'server-unavailable' | 'unexpected-response' | 'rejected'
+ *   | 'file-missing'} UploadErrorCode
+ */
 
 export class UploadError extends Error {
   name = 'UploadError'
 
-  /** @param {string} code One of UPLOAD_ERROR_CODES. */
+  /** @param {UploadErrorCode} code */
   constructor(code, message, options) {
     super(message, options)
     this.code = code

@@ -1,4 +1,4 @@
-export { UPLOAD_ERROR_CODES, UploadError } from './errors'
+export { UploadError } from './errors'
 export { createHttpUploader } from './httpUploader'
 export { applyAttemptResult, getRemainingDelayMs } from './retryPolicy'
 export { writeUploadCopy } from './uploadCopy'

@@ -8,7 +8,6 @@ import {
   dismissUnlocatedFindNotice,
   saveFindToLibrary,
   selectFindById,
-  selectFindCount,
   selectFindsBySpotId,
   selectFindsByTime,
   selectSpotCount,
@@ -23,6 +22,21 @@ let app
 beforeEach(async () => {
   app = await startTestStore()
 })
+
+const countFinds = () => app.select(selectFindsByTime).length
+
+/** Starts a capture, and resolves once it is paused at the write of its thumbnail. */
+async function startPausedCapture() {
+  const resumeCapture = app.services.faults.pauseWhen(
+    (operation, name) => operation === 'files.writeBytes' && name.includes('thumb')
+  )
+  const pendingCapture = app.capture()
+  await advanceTime()
+  return function finishCapture() {
+    resumeCapture()
+    return pendingCapture
+  }
+}
 
 const listFileNames = () => [...app.services.disk.files.keys()]
 
@@ -65,13 +79,38 @@ describe('captureFind', () => {
     expect(find).toMatchObject({ localThumbPath: null, photoAssetId: 'asset-1' })
   })
 
+  test('keeps the find and its original if the process ends before the copies', async () => {
+    await startPausedCapture()
+    app = await app.restart()
+    const [find] = app.select(selectFindsByTime)
+    expect(listFileNames()).toEqual([find.localPhotoPath])
+  })
+
+  test('leaves no file if the find is deleted while its copies are written', async () => {
+    const finishCapture = await startPausedCapture()
+    await app.dispatch(deleteFind(app.select(selectFindsByTime)[0].id))
+    await finishCapture()
+    expect([countFinds(), listFileNames()]).toEqual([0, []])
+  })
+
+  test('keeps the original as the preview when no preview can be written', async () => {
+    app.services.faults.setInterceptor((operation, name) => {
+      if (operation === 'files.writeBytes' && name.includes('preview')) throw new Error('Disk full')
+    })
+    const find = await app.captureAt(0)
+    expect(find).toMatchObject({ localPhotoPath: null, photoAssetId: 'asset-1' })
+    expect(app.services.disk.files.get(find.localPreviewPath)).toBe(
+      app.services.camera.originalBytes
+    )
+  })
+
   test.each([
     ['files.writeBytes', 'storage-full'],
     ['storage.setMany', 'write-failed']
   ])('when %s fails, rejects with %s and leaves nothing', async (operation, code) => {
     app.services.faults.failOperations(operation)
     await expect(app.capture()).rejects.toMatchObject({ code })
-    expect([app.select(selectFindCount), listFileNames()]).toEqual([0, []])
+    expect([countFinds(), listFileNames()]).toEqual([0, []])
     expect(app.services.camera.photos).toMatchObject([{ isDisposed: true }])
   })
 
@@ -124,10 +163,17 @@ describe('the location of a find', () => {
     const { locationResult } = await app.capture()
     await advanceTime(8000)
     expect(await locationResult).toEqual({ spotId: null, isNewSpot: false })
-    expect([app.select(selectFindCount), app.select(selectUnlocatedFindNoticeId)]).toEqual([
-      1,
-      null
-    ])
+    expect([countFinds(), app.select(selectUnlocatedFindNoticeId)]).toEqual([1, null])
+  })
+
+  test('is null at once when location is denied, and the find is kept', async () => {
+    app = await startTestStore({ permissions: { location: 'denied' } })
+    const { findId, locationResult } = await app.capture()
+    expect(await locationResult).toEqual({ spotId: null, isNewSpot: false })
+    expect(app.select(selectFindById, findId)).toMatchObject({
+      spotId: null,
+      photoAssetId: 'asset-1'
+    })
   })
 
   test('is null when the app is suspended first, with a notice until dismissed', async () => {
@@ -144,7 +190,7 @@ describe('the location of a find', () => {
     await app.dispatch(deleteFind(findId))
     app.services.location.emitFix()
     await locationResult
-    expect([app.select(selectFindCount), app.select(selectSpotCount)]).toEqual([0, 0])
+    expect([countFinds(), app.select(selectSpotCount)]).toEqual([0, 0])
   })
 
   test('stays the spot that the user attached during the wait', async () => {

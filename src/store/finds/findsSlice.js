@@ -22,8 +22,6 @@ export const selectFindsBySpotId = createGroupSelector(
   compareNewestFirst
 )
 
-export const selectFindCount = state => selectFindRecords(state).length
-
 /** The find whose wait for a fix ended in the background, while it still has no location. */
 export function selectUnlocatedFindNoticeId(state) {
   const find = selectFindById(state, state.runtime.unlocatedFindNoticeId)

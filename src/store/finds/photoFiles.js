@@ -26,24 +26,23 @@ export async function captureWithTimeout(capturePhoto) {
   }
 }
 
-/**
- * Writes the photo and resolves to the find's path fields. Only the original is required: the path
- * of a resized copy that could not be written is null.
- */
-export async function writePhotoFiles(photo, names) {
-  const writeCopy = (name, encoding) =>
-    photo.saveResized(name, encoding).then(
-      () => name,
-      () => null
-    )
+export async function writeOriginal(photo, name) {
   try {
-    await photo.saveOriginal(names.original)
+    await photo.saveOriginal(name)
   } catch (cause) {
-    throw new StoreError('storage-full', `Failed to write ${names.original}`, { cause })
+    throw new StoreError('storage-full', `Failed to write ${name}`, { cause })
   }
+}
+
+/** Writes the resized copies, and resolves to the find's path fields for those that succeeded. */
+export async function writeCopies(photo, names) {
+  const writeCopy = (field, name, encoding) =>
+    photo.saveResized(name, encoding).then(
+      () => ({ [field]: name }),
+      () => ({})
+    )
   return {
-    localPhotoPath: names.original,
-    localThumbPath: await writeCopy(names.thumbnail, THUMBNAIL_ENCODING),
-    localPreviewPath: await writeCopy(names.preview, PREVIEW_ENCODING)
+    ...(await writeCopy('localThumbPath', names.thumbnail, THUMBNAIL_ENCODING)),
+    ...(await writeCopy('localPreviewPath', names.preview, PREVIEW_ENCODING))
   }
 }

@@ -3,7 +3,6 @@ import { fixChanged, selectFix } from './positionSlice'
 
 /** Keeps the newest fresh fix in the store. A timer expires it, so clock changes have no effect. */
 export function createFixTracker(store) {
-  let previousReport = null
   let expiryTimer = null
 
   function clearFix() {
@@ -13,9 +12,7 @@ export function createFixTracker(store) {
 
   function receiveFix(fix) {
     if (!isUsableFix(fix)) return
-    const report = { timestampMs: fix.timestampMs, receivedAtMs: Date.now() }
-    const ageMs = getFixAgeMs(report, previousReport)
-    previousReport = report
+    const ageMs = getFixAgeMs(fix, Date.now())
     if (ageMs > MAX_FIX_AGE_MS) return
     clearTimeout(expiryTimer)
     // A fix that is exactly MAX_FIX_AGE_MS old is still current.

@@ -47,7 +47,7 @@ export function createPositionWatcher(store, services) {
   }
 
   /** Registers a consumer, and returns the idempotent function that releases it. */
-  function acquire() {
+  function addConsumer() {
     const consumer = {}
     consumers.add(consumer)
     updateWatch()
@@ -58,7 +58,7 @@ export function createPositionWatcher(store, services) {
   }
 
   /** Returns the function that stops the watcher. */
-  function start() {
+  function startWatcher() {
     isStarted = true
     const unsubscribe = store.subscribe(updateWatch)
     updateWatch()
@@ -69,5 +69,5 @@ export function createPositionWatcher(store, services) {
     }
   }
 
-  return { acquire, start }
+  return { addConsumer, startWatcher }
 }

@@ -9,11 +9,12 @@ const REMOVAL_CONCURRENCY = 8
 /** Returns the files that `log` references and no longer does after `changes`. */
 export function getReleasedFileNames(log, changes) {
   return Object.entries(FILE_FIELDS).flatMap(([table, fields]) =>
-    Object.entries(changes[table] ?? {}).flatMap(([id, record]) =>
-      fields
+    Object.entries(changes[table] ?? {}).flatMap(([id, record]) => {
+      const retainedNames = fields.map(field => record?.[field])
+      return fields
         .map(field => log[table][id]?.[field])
-        .filter((name, index) => name && name !== record?.[fields[index]])
-    )
+        .filter(name => name && !retainedNames.includes(name))
+    })
   )
 }
 

@@ -66,8 +66,9 @@ describe('pinSpot', () => {
   test('saves one spot for concurrent calls', async () => {
     const pendingPins = [app.dispatch(pinSpot()), app.dispatch(pinSpot())]
     app.services.location.emitFix()
-    const [spot] = await Promise.all(pendingPins)
+    const [spot, secondSpot] = await Promise.all(pendingPins)
     expect(app.select(selectAllSpots)).toEqual([spot])
+    expect(secondSpot).toEqual(spot)
   })
 
   test.each([

@@ -1,11 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import {
-  compareByNumber,
-  createGroupSelector,
-  createRecordsSelector,
-  createTableSlice
-} from '../records'
+import { compareByNumber, createRecordsSelector, createTableSlice } from '../records'
 
 export const spotsSlice = createTableSlice('spots')
 
@@ -16,13 +11,6 @@ export const selectSpotById = (state, id) => state.spots[id]
 /** Oldest first. */
 export const selectAllSpots = createSelector([selectSpotRecords], spots =>
   [...spots].sort(compareByNumber)
-)
-
-/** `(state, clusterId)`; oldest first. */
-export const selectSpotsByClusterId = createGroupSelector(
-  selectSpotRecords,
-  'clusterId',
-  compareByNumber
 )
 
 export const selectSpotCount = state => selectSpotRecords(state).length

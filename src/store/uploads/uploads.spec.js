@@ -142,6 +142,12 @@ describe('retrying', () => {
     expect(countRequests()).toBe(1)
   })
 
+  test('an item is still sent when the check for its file fails', async () => {
+    app.services.faults.failOperations('files.hasFile')
+    await captureWithOutcome('success')
+    expect(app.select(selectUploadSummary)).toMatchObject({ doneCount: 1 })
+  })
+
   test('the backoff survives a restart', async () => {
     await captureWithOutcome('network')
     app = await app.restart()

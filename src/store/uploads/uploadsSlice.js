@@ -19,8 +19,8 @@ export const selectPendingUploads = createSelector([selectAllUploads], items =>
 )
 
 /**
- * `nextAttemptAt` is the earliest end of a backoff, or null. `lastError` is one of
- * UPLOAD_ERROR_CODES, from the newest failed item or else the newest waiting one, or null.
+ * `nextAttemptAt` is the earliest end of a backoff, or null. `lastError` is an
+ * UploadErrorCode, from the newest failed item or else the newest waiting one, or null.
  */
 export const selectUploadSummary = createSelector([selectAllUploads], items => {
   const filterByState = state => items.filter(item => item.state === state)

@@ -71,6 +71,10 @@ export function createFakeFiles({ files }, faults) {
 
   return {
     getUri: name => `file:///private/${name}`,
+    async hasFile(name) {
+      await faults.intercept('files.hasFile', name)
+      return files.has(name)
+    },
     async listNames() {
       await faults.intercept('files.listNames')
       return [...files.keys()]

@@ -2,7 +2,7 @@ import { UploadError } from '../../../src/upload'
 
 export function createFakeUploader(files) {
   const uploader = {
-    /** 'success', 'hang' until aborted, or one of UPLOAD_ERROR_CODES. */
+    /** 'success', 'hang' until aborted, or an UploadErrorCode. */
     outcome: 'success',
     /** `{ name, bytes, signal }` of every request. */
     requests: [],

@@ -1,6 +1,13 @@
 import { StoreError } from '../../errors'
 import { refreshPermission, requestPermission } from '../../permissions'
-import { assertWritable, requireRecord, updateRecord } from '../../records'
+import { assertWritable, commitChanges, planSave, requireRecord } from '../../records'
+
+function planLibraryMove(state, findId, photoAssetId) {
+  const find = requireRecord(state, 'finds', findId)
+  // The app cannot read the library, so a find with no preview keeps its original as the preview.
+  const localPreviewPath = find.localPreviewPath ?? find.localPhotoPath
+  return planSave('finds', { ...find, photoAssetId, localPhotoPath: null, localPreviewPath })
+}
 
 const savePrivatePhoto =
   findId =>
@@ -14,7 +21,7 @@ const savePrivatePhoto =
     const photoAssetId = await services.photoLibrary.savePhoto(localPhotoPath).catch(cause => {
       throw new StoreError('storage-full', `savePhoto failed for ${localPhotoPath}`, { cause })
     })
-    await dispatch(updateRecord('finds', findId, { photoAssetId, localPhotoPath: null }))
+    await dispatch(commitChanges(state => planLibraryMove(state, findId, photoAssetId)))
   }
 
 /** Concurrent calls for one find share one save, so the library gets one copy. */

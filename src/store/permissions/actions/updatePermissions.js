@@ -1,6 +1,6 @@
 import { permissionChanged, selectPermissions } from '../permissionsSlice'
 
-/** Stores and resolves to the status. If the system call fails, the last known status stands. */
+/** Stores and resolves to the status. If the system call fails, the last known status is kept. */
 const updatePermission =
   (name, method) =>
   async (dispatch, getState, { services }) => {

@@ -2,4 +2,4 @@
 export const watchPosition =
   () =>
   (_dispatch, _getState, { positionWatcher }) =>
-    positionWatcher.acquire()
+    positionWatcher.addConsumer()

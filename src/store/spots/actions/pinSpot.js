@@ -10,42 +10,40 @@ import { selectSpotById } from '../spotsSlice'
 const DOUBLE_TAP_INTERVAL_MS = 500
 const DOUBLE_TAP_DISTANCE_M = 5
 
-/** A write ends sooner than a double tap, so the second tap can arrive after the first is saved. */
-function isDoubleTap(previousSpot, fix) {
+function isDoubleTap(previousSpot, spot) {
+  const intervalMs = Math.abs(Date.parse(spot.createdAt) - Date.parse(previousSpot.createdAt))
   return (
-    Math.abs(Date.now() - Date.parse(previousSpot.createdAt)) < DOUBLE_TAP_INTERVAL_MS &&
-    getDistanceM(previousSpot, fix) < DOUBLE_TAP_DISTANCE_M
+    intervalMs < DOUBLE_TAP_INTERVAL_MS && getDistanceM(previousSpot, spot) < DOUBLE_TAP_DISTANCE_M
   )
 }
 
-const savePin =
+/**
+ * Saves the current position and resolves to the spot. The second call of a double tap, or one that
+ * waited for the same fix, resolves to the first call's spot.
+ */
+export const pinSpot =
   () =>
   async (dispatch, getState, { services, session }) => {
     assertWritable(getState())
     const { fix } = await dispatch(waitForFix())
     if (!fix) throw new StoreError('no-fix', 'No current GPS fix is available')
 
-    const previousSpot = selectSpotById(getState(), session.lastPinnedSpotId)
-    if (previousSpot && isDoubleTap(previousSpot, fix)) return previousSpot
-
     const spot = createSpot(fix)
-    // Before the log is ready, the spot is stored as it is; loading numbers and clusters it.
+    let existingSpot = null
+    // Writes run one at a time, so `state` includes the spot of a concurrent call.
     const changes = await dispatch(
-      commitChanges(state =>
-        selectIsLogReady(state) ? planSpotInsertion(state, spot) : planSave('spots', spot)
-      )
+      commitChanges(state => {
+        const previousSpot = selectSpotById(state, session.lastPinnedSpotId)
+        if (previousSpot && isDoubleTap(previousSpot, spot)) {
+          existingSpot = previousSpot
+          return {}
+        }
+        session.lastPinnedSpotId = spot.id
+        // Before the log is ready, the spot is stored as it is; loading numbers and clusters it.
+        return selectIsLogReady(state) ? planSpotInsertion(state, spot) : planSave('spots', spot)
+      })
     )
-    session.lastPinnedSpotId = spot.id
+    if (existingSpot) return existingSpot
     services.haptics.playTick()
     return changes.spots[spot.id]
-  }
-
-/** Saves the current position and resolves to the spot. Concurrent calls share one result. */
-export const pinSpot =
-  () =>
-  (dispatch, _getState, { session }) => {
-    session.pendingPin ??= dispatch(savePin()).finally(() => {
-      session.pendingPin = null
-    })
-    return session.pendingPin
   }

@@ -14,7 +14,10 @@ import { repairLog } from '../repairLog'
 const loadSettings =
   () =>
   async (dispatch, _getState, { repository }) => {
-    const [openResult] = await Promise.all([repository.open(), dispatch(refreshPermissions())])
+    const [openResult] = await Promise.all([
+      repository.openDatabase(),
+      dispatch(refreshPermissions())
+    ])
     dispatch(settingsLoaded(openResult))
   }
 

@@ -13,7 +13,7 @@ const startWatchers =
     session.stopCallbacks
       .add(services.appState.watchForeground(handleForegroundChange))
       .add(services.network.watchConnection(isOnline => dispatch(connectionChanged(isOnline))))
-      .add(positionWatcher.start())
+      .add(positionWatcher.startWatcher())
     if (services.uploader) {
       session.stopCallbacks.add(startUploadRunner({ dispatch, getState, subscribe }))
     }

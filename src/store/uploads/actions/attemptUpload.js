@@ -1,14 +1,12 @@
 import { applyAttemptResult } from '../../../upload'
 import { updateRecord } from '../../records'
 
-/** Resolves to null on success, and otherwise to one of UPLOAD_ERROR_CODES. */
+/** Resolves to null on success, and otherwise to an UploadErrorCode. */
 async function sendFile({ files, uploader }, name, signal) {
-  try {
-    // The native HTTP client would report a missing file as a network error.
-    await files.readBytes(name)
-  } catch {
-    return 'file-missing'
-  }
+  // The native HTTP client would report a missing file as a network error. 'file-missing' is
+  // permanent, so a check that fails does not count as one.
+  const hasFile = await files.hasFile(name).catch(() => true)
+  if (!hasFile) return 'file-missing'
   if (signal.aborted) return 'network'
   return uploader.uploadImage(name, { signal }).then(
     () => null,

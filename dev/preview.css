@@ -10,6 +10,13 @@ body {
   overflow: clip;
 }
 
+/* On a phone, a screen below the top of the stack keeps its layout. React Navigation's browser build
+   removes it, and a list that measures its rows as empty then mounts hundreds of them. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #controls {
   display: grid;
   gap: 12px;

@@ -1,23 +1,24 @@
 import { device } from '../device'
 
 const FIX_INTERVAL_MS = 1000
+const ORIENTATION_INTERVAL_MS = 200
 const APPROXIMATE_ACCURACY_M = 2000
 
-/** Calls `report` soon, at every device change and every `intervalMs`; returns the unsubscribe. */
-function reportContinuously(report, intervalMs) {
+/** Calls `report` soon, whenever one of the device's `keys` changes, and every `intervalMs`. */
+function reportContinuously(keys, intervalMs, report) {
   const timeout = setTimeout(report)
   const interval = setInterval(report, intervalMs)
-  const unsubscribe = device.subscribe(report)
+  const unsubscribers = keys.map(key => device.watch(key, report))
   return () => {
     clearTimeout(timeout)
     clearInterval(interval)
-    unsubscribe()
+    unsubscribers.forEach(unsubscribe => unsubscribe())
   }
 }
 
 export const location = {
   watchPosition: onFix =>
-    reportContinuously(() => {
+    reportContinuously(['hasFix', 'lat', 'lon', 'accuracyM'], FIX_INTERVAL_MS, () => {
       const { hasFix, lat, lon, accuracyM, location: permission } = device.getState()
       if (!hasFix) return
       onFix({
@@ -27,7 +28,7 @@ export const location = {
         altitudeM: 812,
         timestampMs: Date.now()
       })
-    }, FIX_INTERVAL_MS)
+    })
 }
 
 /** Returns the rotation of a phone whose top edge points to a magnetic heading and is raised. */
@@ -44,9 +45,13 @@ function createQuaternion({ headingDegrees, pitchDegrees }) {
 
 export const orientation = {
   watchOrientation: (onSample, onUnavailable) =>
-    reportContinuously(() => {
-      const state = device.getState()
-      if (state.hasCompass) onSample(createQuaternion(state))
-      else onUnavailable()
-    }, 200)
+    reportContinuously(
+      ['hasCompass', 'headingDegrees', 'pitchDegrees'],
+      ORIENTATION_INTERVAL_MS,
+      () => {
+        const state = device.getState()
+        if (state.hasCompass) onSample(createQuaternion(state))
+        else onUnavailable()
+      }
+    )
 }

@@ -1,11 +1,16 @@
 import { i18n } from './i18n'
 
-export function formatSpotName(spot) {
-  return spot.label || i18n.t('common.spotName', { number: spot.number })
+// A search formats every record's name, so each template is translated once instead of each time.
+const SPOT_NAME_TEMPLATE = i18n.t('common.spotName', { number: '#' })
+const AREA_NAME_TEMPLATE = i18n.t('common.areaName', { number: '#' })
+
+/** A spot has no number until the log has loaded. */
+export function formatSpotName({ label, number }) {
+  return label || SPOT_NAME_TEMPLATE.replace('#', number ?? '')
 }
 
-export function formatClusterName(cluster) {
-  return cluster.name || i18n.t('common.areaName', { number: cluster.number })
+export function formatClusterName({ name, number }) {
+  return name || AREA_NAME_TEMPLATE.replace('#', number)
 }
 
 /** Formats a 0–1 `fraction`; null is shown as a dash. */

@@ -56,7 +56,7 @@ export function ScanScreen() {
             )}
           </View>
         )}
-        <TopBar feed={feed} status={session.status} />
+        <TopBar feed={feed} status={session.status} hasPreview={session.hasPreview} />
         <View style={styles.middle}>
           <CameraStatus status={session.status} onRetry={session.restartCamera} />
           <ScanMessages

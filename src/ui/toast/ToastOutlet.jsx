@@ -62,7 +62,7 @@ function Toast({ message, detail, icon, isError = false, badge, action, style })
 const createStyles = ({ colors, spacing, radii, isLargeText }) => ({
   toast: {
     flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.oneAndHalf,
     paddingLeft: spacing.two,
@@ -74,7 +74,7 @@ const createStyles = ({ colors, spacing, radii, isLargeText }) => ({
   },
   texts: {
     flex: 1,
-    minWidth: isLargeText ? '80%' : 0,
+    minWidth: isLargeText ? '80%' : '55%',
     gap: spacing.half,
     paddingVertical: spacing.two
   },

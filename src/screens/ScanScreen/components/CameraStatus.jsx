@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { usePermissionAction } from '../../../hooks'
-import { EmptyState, LoadingState } from '../../../ui'
+import { EmptyState, Icon, LoadingState } from '../../../ui'
 
 /** Fills the preview's area while there is no picture to scan. */
 export function CameraStatus({ status, onRetry }) {
@@ -14,7 +14,7 @@ export function CameraStatus({ status, onRetry }) {
   if (!actions[status]) return null
   return (
     <EmptyState
-      icon="camera-off"
+      illustration={<Icon name="camera-off" size={36} color="primary" />}
       title={t(`scan.${status}.title`)}
       message={t(`scan.${status}.message`)}
       action={actions[status]}

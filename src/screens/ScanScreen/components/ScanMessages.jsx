@@ -27,5 +27,5 @@ export function ScanMessages({ feed, session, shutter, batterySaver, isPinning }
 
 const createStyles = ({ spacing }) => ({
   messages: { flexGrow: 0, flexShrink: 0, maxHeight: '100%' },
-  content: { gap: spacing.one, paddingHorizontal: spacing.oneAndHalf, paddingBottom: spacing.one }
+  content: { gap: spacing.one, paddingHorizontal: spacing.one, paddingBottom: spacing.one }
 })

@@ -5,14 +5,16 @@ import { useStyles } from '../../../styles'
 import { ConfidenceMeter } from './ConfidenceMeter'
 import { GpsBadge } from './GpsBadge'
 
-export function TopBar({ feed, status }) {
+export function TopBar({ feed, status, hasPreview }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   return (
     <>
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View style={styles.bar}>
-        <ConfidenceMeter feed={feed} status={status} style={[styles.card, styles.meter]} />
+        {hasPreview && (
+          <ConfidenceMeter feed={feed} status={status} style={[styles.card, styles.meter]} />
+        )}
         <GpsBadge style={styles.card} />
       </View>
     </>
@@ -25,11 +27,12 @@ const createStyles = ({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.one,
-    padding: spacing.oneAndHalf,
+    justifyContent: 'flex-end',
+    padding: spacing.one,
     pointerEvents: 'none'
   },
   card: {
-    paddingHorizontal: spacing.oneAndHalf,
+    paddingHorizontal: 10,
     paddingVertical: spacing.one,
     borderRadius: spacing.two,
     backgroundColor: colors.cameraScrim

@@ -1,19 +1,22 @@
 import { useRef, useState } from 'react'
 
-/** Returns `[runAction, isPending]`. `runAction` does nothing while an earlier `action` is pending. */
-export function useExclusiveAction(action) {
+/**
+ * Returns `[runAction, isPending]`. `runAction` does nothing while an earlier `action` is running.
+ * `isPending` turns true after `pendingDelayMs`, so a quicker action shows no progress indicator.
+ */
+export function useExclusiveAction(action, { pendingDelayMs = 0 } = {}) {
   const [isPending, setIsPending] = useState(false)
-  // A second tap can arrive before the state update has rendered.
-  const isPendingRef = useRef(false)
+  const isRunning = useRef(false)
 
   async function runAction() {
-    if (isPendingRef.current) return
-    isPendingRef.current = true
-    setIsPending(true)
+    if (isRunning.current) return
+    isRunning.current = true
+    const timer = setTimeout(() => setIsPending(true), pendingDelayMs)
     try {
       await action()
     } finally {
-      isPendingRef.current = false
+      clearTimeout(timer)
+      isRunning.current = false
       setIsPending(false)
     }
   }

@@ -13,6 +13,9 @@ import {
 import { useSetToast } from '../../../ui'
 import { useExclusiveAction } from './useExclusiveAction'
 
+// A pin with a current fix ends sooner than this, and then shows no waiting state.
+const PENDING_DELAY_MS = 250
+
 /** Returns `[pinPosition, isPending]` for the Pin button. The result appears in a toast. */
 export function usePin() {
   const { t } = useTranslation()
@@ -53,7 +56,7 @@ export function usePin() {
     })
   }
 
-  return useExclusiveAction(async () => {
+  async function pinPosition() {
     setToast(null)
     try {
       if (getPermission() === 'undetermined') await dispatch(requestPermission('location'))
@@ -61,5 +64,7 @@ export function usePin() {
     } catch (error) {
       showErrorToast(error)
     }
-  })
+  }
+
+  return useExclusiveAction(pinPosition, { pendingDelayMs: PENDING_DELAY_MS })
 }

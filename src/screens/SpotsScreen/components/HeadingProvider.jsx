@@ -2,14 +2,19 @@ import { createContext } from 'react'
 
 import { useHeading } from '../../../hooks'
 
-const HEADING_STEP_DEGREES = 5
+const ANGLE_STEP_DEGREES = 5
 
 export const HeadingContext = createContext(null)
 
-/** Shares one compass watch among the rows' arrows, rounded so that sensor noise renders nothing. */
+/** Rounds to the resolution of a row's arrow, so that sensor noise renders nothing. */
+export function roundAngle(degrees) {
+  return Math.round(degrees / ANGLE_STEP_DEGREES) * ANGLE_STEP_DEGREES
+}
+
+/** Shares one compass watch among the rows' arrows. */
 export function HeadingProvider({ children }) {
   const { headingDegrees } = useHeading()
-  const roundedDegrees =
-    headingDegrees && Math.round(headingDegrees / HEADING_STEP_DEGREES) * HEADING_STEP_DEGREES
-  return <HeadingContext value={roundedDegrees}>{children}</HeadingContext>
+  return (
+    <HeadingContext value={headingDegrees && roundAngle(headingDegrees)}>{children}</HeadingContext>
+  )
 }

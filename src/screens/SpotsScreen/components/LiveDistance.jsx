@@ -8,26 +8,35 @@ import { formatDistance } from '../../../i18n'
 import { selectFix } from '../../../store'
 import { useStyles } from '../../../styles'
 import { Icon, Text } from '../../../ui'
-import { HeadingContext } from './HeadingProvider'
+import { HeadingContext, roundAngle } from './HeadingProvider'
 
-/** The distance to `target`. It is the only part of a row that a GPS update re-renders. */
+/** Returns `getValue(fix)`, or null with no fix. A GPS update renders only if the value changes. */
+function useFixValue(getValue) {
+  return useFocusedSelector(state => selectFix(state) && getValue(selectFix(state)))
+}
+
 export function LiveDistance({ target, hasDirection = false }) {
   const styles = useStyles(createStyles)
-  const units = useUnits()
-  const fix = useFocusedSelector(selectFix)
-  if (!fix) return null
   return (
     <View style={styles.distance}>
-      <Text variant="figureSmall">{formatDistance(getDistanceM(fix, target), units)}</Text>
-      {hasDirection && <Direction bearingDegrees={getBearingDegrees(fix, target)} />}
+      <Distance target={target} />
+      {hasDirection && <Direction target={target} />}
     </View>
   )
 }
 
+function Distance({ target }) {
+  const units = useUnits()
+  const text = useFixValue(fix => formatDistance(getDistanceM(fix, target), units))
+  return text && <Text variant="figureSmall">{text}</Text>
+}
+
 /** An arrow relative to the phone's heading, or the compass point if there is no heading. */
-function Direction({ bearingDegrees }) {
+function Direction({ target }) {
   const { t } = useTranslation()
   const headingDegrees = useContext(HeadingContext)
+  const bearingDegrees = useFixValue(fix => roundAngle(getBearingDegrees(fix, target)))
+  if (bearingDegrees === null) return null
   if (headingDegrees === null) {
     return (
       <Text variant="figureSmall" color="primary">

@@ -27,6 +27,7 @@ body {
 #controls fieldset {
   display: grid;
   gap: 6px;
+  align-content: start;
   min-width: 0;
   margin: 0;
   padding: 8px 16px 14px;
@@ -72,7 +73,8 @@ body {
     flex: none;
     align-self: center;
     width: 390px;
-    height: min(844px, 100vh - 32px);
+    height: min(844px, 100vh - 48px);
+    border: 8px solid #0e1410;
     border-radius: 32px;
     box-shadow: 0 8px 32px rgb(0 0 0 / 25%);
   }

@@ -10,6 +10,8 @@ export function defineTabStates(tabName, namePrefix) {
     name: `${namePrefix}-${name}`,
     data: 'sample',
     ...options,
+    // Scan is the first tab, and without the camera it does not spend time loading the detector.
+    device: { camera: 'denied', ...options.device },
     async arrange(page) {
       await openTab(page, tabName)
       for (const step of steps) await (Array.isArray(step) ? press(page, ...step) : step(page))

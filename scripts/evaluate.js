@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util'
 
 import { MODEL_VERSION } from '../src/detection'
 import { DEFAULT_THRESHOLD, loadDetector } from './detector/detector'
-import { computeCoreMetrics } from './detector/evaluation/coreMetrics'
+import { computeCoreMetrics, computeSliderMetrics } from './detector/evaluation/coreMetrics'
 import { loadPortrait, readPhotos } from './detector/evaluation/dataset'
 import { formatMetric, isWithinLimit } from './detector/evaluation/report'
 import {
@@ -19,6 +19,7 @@ async function* measureSlowMetrics(detector, results) {
   const floorPhotos = results.filter(result => result.category === 'forest_floor')
   if (floorPhotos.length === 0) throw new Error('--full needs forest_floor photos in the split')
   const floors = (await Promise.all(floorPhotos.map(loadPortrait))).map(({ image }) => image)
+  yield* computeSliderMetrics(results)
   yield* measureConditions(detector, results)
   yield* measurePastedBerries(detector, results)
   yield* measureDistance(detector, results, floors)

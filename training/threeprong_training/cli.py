@@ -35,10 +35,10 @@ def parse_arguments() -> argparse.Namespace:
     add("dataset_directory", type=Path, help="holds manifest.csv, boxes.json and the photos")
     add("backbone", type=Path, help="quantized MobileNetV2 1.0 .tflite classifier")
     add("--model-version", required=True, help="written to detector.json")
-    add("--steps", type=parse_positive_integer, default=6000, help="batches of 24 frames")
+    add("--steps", type=parse_positive_integer, default=7000, help="batches of 24 frames")
     add("--learning-rate", type=float, default=0.006, help="peak, relative to each channel's RMS")
     add("--seed", type=int, default=0, help="seeds the head, the renderer and the augmentation")
-    add("--threads", type=parse_positive_integer, default=3, help="does not affect the result")
+    add("--threads", type=parse_positive_integer, default=4, help="does not affect the result")
     add("--validate-ginseng", action="store_true", help="hold out ginseng too, to measure recall")
     add("--runs-directory", type=Path, default=PROJECT_DIRECTORY / "runs", help="for checkpoints")
     add(

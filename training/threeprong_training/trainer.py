@@ -74,7 +74,7 @@ def train_network(
         return ShardResult(float(loss), gradients, photo_indices, scores.numpy())
 
     generator = FrameGenerator(source)
-    optimizer = Optimizer(network, schedule.step_count)
+    optimizer = Optimizer(network)
     recent_scores = tf.Variable(source.recent_scores)
     checkpoint = tf.train.Checkpoint(state=optimizer.state, recent_scores=recent_scores)
     checkpoints = tf.train.CheckpointManager(checkpoint, str(checkpoint_directory), max_to_keep=1)

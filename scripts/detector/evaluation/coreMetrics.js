@@ -1,5 +1,8 @@
-import { isFlagged, measureFlaggedShare } from './scoring'
+import { DEFAULT_THRESHOLD } from '../detector'
+import { measureFlaggedShare } from './scoring'
 import { countMatches, countRecallAtTwoPercent, measureShare } from './statistics'
+
+const SLIDER_THRESHOLDS = [0.5, 0.6, 0.8, 0.9, 0.95]
 
 // A metric is { name, value, count, total, interval }. Its optional `target` and `floor` are
 // { min } or { max }. A missed target is reported; a missed floor also fails the command.
@@ -39,8 +42,9 @@ export function computeCoreMetrics(results) {
     },
     {
       name: 'Localization',
-      ...measureShare(positives.filter(isFlagged), sample =>
-        countMatches(sample, result => result.isLocalized)
+      ...measureShare(
+        positives.filter(result => result.score >= DEFAULT_THRESHOLD),
+        sample => countMatches(sample, result => result.isLocalized)
       ),
       floor: { min: 0.6 },
       target: { min: 0.8 }
@@ -51,4 +55,17 @@ export function computeCoreMetrics(results) {
       target: { min: 0.9 }
     }
   ]
+}
+
+/** Shows what the other positions of the app's threshold slider trade. */
+export function computeSliderMetrics(results) {
+  const positives = results.filter(result => result.isPositive)
+  const negatives = results.filter(result => !result.isPositive)
+  return SLIDER_THRESHOLDS.flatMap(threshold => [
+    { name: `Recall at ${threshold.toFixed(2)}`, ...measureFlaggedShare(positives, threshold) },
+    {
+      name: `All negatives flagged at ${threshold.toFixed(2)}`,
+      ...measureFlaggedShare(negatives, threshold)
+    }
+  ])
 }

@@ -1,6 +1,6 @@
 import { createImage, fromSharp, toSharp } from '../images'
 
-// 0.5 m/s across a view 1.3 m long, exposed for 1/30 s, is 1.3% of the frame's long side.
+// 0.6 m/s across a view 1.3 m long, exposed for 1/30 s, is 1.5% of the frame's long side.
 const BLUR_LENGTH_FRACTION = 0.015
 const DISPLAY_GAMMA = 2.2
 

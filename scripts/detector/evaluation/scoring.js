@@ -21,10 +21,6 @@ export async function scorePhotos(detector, photos, transform = ({ image }) => i
   return results
 }
 
-export function isFlagged(result) {
-  return result.score >= DEFAULT_THRESHOLD
-}
-
-export function measureFlaggedShare(results) {
-  return measureShare(results, sample => countMatches(sample, isFlagged))
+export function measureFlaggedShare(results, threshold = DEFAULT_THRESHOLD) {
+  return measureShare(results, sample => countMatches(sample, result => result.score >= threshold))
 }

@@ -9,7 +9,7 @@ import { computeQuantile, countMatches, measureShare } from './statistics'
 const FRAMES_PER_SECOND = 15
 const VIEW_HEIGHT = 640
 const VIEW_WIDTH = Math.round(VIEW_HEIGHT * SCREEN_ASPECT_RATIO)
-// The view pans sideways by 1.5 view widths a second, about 1 m/s from 1.2 m above the ground.
+// The view pans sideways by 1.5 view widths a second, about 0.5 m/s at a distance of 0.5 m.
 const PIXELS_PER_FRAME = Math.round((1.5 * VIEW_WIDTH) / FRAMES_PER_SECOND)
 const PHOTO_WIDTH = Math.round(1.2 * VIEW_WIDTH)
 const LEAD_IN_WIDTH = VIEW_WIDTH + 2 * PIXELS_PER_FRAME

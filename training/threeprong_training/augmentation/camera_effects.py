@@ -1,4 +1,4 @@
-"""Lighting, motion and sensor effects, applied to frames of every class alike."""
+"""Deformation, lighting, motion and sensor effects, applied to frames of every class alike."""
 
 import cv2
 import numpy as np
@@ -22,6 +22,16 @@ def shift_colors(image: Image, rng: np.random.Generator) -> Image:
     table = np.dstack([hues, levels * rng.lognormal(0, 0.22), levels]).clip(0, 255)
     hsv = cv2.LUT(cv2.cvtColor(image, cv2.COLOR_RGB2HSV), table.astype(np.uint8))
     return cv2.cvtColor(hsv, cv2.COLOR_HSV2RGB)
+
+
+def bend_leaves(image: Image, rng: np.random.Generator) -> Image:
+    """Displace pixels by a smooth field, too little to move a box but enough to vary a shape."""
+    cell_count = int(rng.integers(4, 10))
+    amplitude = np.float32(rng.uniform(0.04, 0.11) * image.shape[1] / cell_count)
+    rows, columns = np.indices(image.shape[:2], np.float32)
+    source_x = columns + amplitude * create_noise_field(rng, image, cell_count)
+    source_y = rows + amplitude * create_noise_field(rng, image, cell_count)
+    return cv2.remap(image, source_x, source_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REFLECT)
 
 
 def add_dappled_sun(image: Image, rng: np.random.Generator) -> Image:
@@ -55,6 +65,8 @@ def adjust_exposure(image: Image, rng: np.random.Generator) -> Image:
 
 
 def apply_camera_effects(image: Image, rng: np.random.Generator) -> Image:
+    if rng.random() < 0.35:
+        image = bend_leaves(image, rng)
     if rng.random() < 0.15:
         image = add_dappled_sun(image, rng)
     blur_choice = rng.random()

@@ -11,7 +11,7 @@ from .placement import choose_angle, choose_stretch, choose_tiles, create_placem
 from .sources import PhotoSource
 
 FRAME_CENTRE = np.array(INPUT_SIZE) / 2
-MOSAIC_SHARE = 0.35
+MOSAIC_SHARE = 0.4
 
 
 def get_size(image: Image) -> FloatArray:

@@ -16,7 +16,7 @@ def create_placement(
 ) -> FloatArray:
     """Return a 2 x 3 matrix, mirrored at random. `stretch` is the view's horizontal distortion."""
     rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
-    tilt = rng.lognormal(0, 0.07)
+    tilt = rng.lognormal(0, 0.2 if rng.random() < 0.15 else 0.07)
     source_scales = np.diag([rng.choice([-1, 1]) * tilt, 1 / tilt])
     linear = np.diag([scale * stretch, scale]) @ rotation @ source_scales
     return np.column_stack([linear, target_centre - linear @ source_centre])

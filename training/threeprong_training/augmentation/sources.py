@@ -12,21 +12,21 @@ from .camera_effects import shift_colors
 from .canvas import NO_PHOTO, Layer
 from .masks import create_edge_mask, create_foliage_mask
 
-POSITIVE_WEIGHTS = {"ginseng": 1.0, "other_panax": 0.5, "rendered_ginseng": 0.08}
+POSITIVE_WEIGHTS = {"ginseng": 1.0, "other_panax": 0.3, "rendered_ginseng": 0.04}
 NEGATIVE_WEIGHTS = {
     "lookalike": 1.6,
     "woodland_plant": 1.0,
     "forest_floor": 0.6,
     "non_plant": 0.5,
-    "rendered_lookalike": 0.6,
+    "rendered_lookalike": 0.2,
 }
 BACKGROUND_WEIGHTS = {"forest_floor": 1.0, "woodland_plant": 0.04, "non_plant": 0.2}
 PALMATE_GENERA = ("Parthenocissus", "Aesculus", "Carya", "Rubus", "Panax")
 PALMATE_WEIGHT = 1.3
 INITIAL_SCORE = 0.4
 SCORE_UPDATE_RATE = 0.4
-MINING_FLOOR = 0.04
-CUTOUT_SHARE = 0.3
+MINING_FLOOR = 0.15
+CUTOUT_SHARE = 0.1
 MIN_FOLIAGE_FRACTION = 0.2
 
 

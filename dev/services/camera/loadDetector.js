@@ -1,14 +1,11 @@
-import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core'
-
 import modelUrl from '../../../assets/detector.tflite?url'
 import { createSampler, decodeOutputs, sampleFrame } from '../../../src/detection'
-import { compileModel } from '../../compileModel'
+import { compileModel } from '../../liteRt'
 
 /** Loads the shipped model file, truncated if `isCorrupt`, and returns its frame scorer. */
 export async function loadDetector({ isCorrupt }) {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt('/'))
   const bytes = new Uint8Array(await (await fetch(modelUrl)).arrayBuffer())
-  const model = await compileModel(isCorrupt ? bytes.subarray(0, 1024) : bytes)
+  const model = await compileModel(isCorrupt ? bytes.subarray(0, 1024) : bytes, '/')
   const sampler = createSampler()
 
   return async function scoreFrame(frame, viewAspectRatio) {

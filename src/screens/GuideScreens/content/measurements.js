@@ -1,5 +1,5 @@
 /** The camera-to-plant distance at which the detector works best. See docs/detector.md. */
-const SCAN_DISTANCE_M = [0.5, 1.5]
+const SCAN_DISTANCE_M = [0.5, 1]
 
 /** Every length in the Guide's text as [minimum, maximum], by the name of its placeholder. */
 export const LENGTH_RANGES_M = {

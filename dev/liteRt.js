@@ -1,9 +1,17 @@
 import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core'
 
-function loadRuntime(wasmDirectory) {
+async function loadRuntime(wasmDirectory) {
   // Emscripten's options. The runtime logs every accelerator that it probes; keep only its errors.
   globalThis.Module = { printErr: line => /^(INFO|WARNING):/.test(line) || console.error(line) }
-  return loadLiteRt(wasmDirectory)
+  // loadLiteRt always tries WebGPU, which is not used here, and prints a stack trace if it is absent.
+  const { warn } = console
+  console.warn = (message, ...details) =>
+    String(message).includes('WebGPU') || warn(message, ...details)
+  try {
+    await loadLiteRt(wasmDirectory)
+  } finally {
+    console.warn = warn
+  }
 }
 
 /**

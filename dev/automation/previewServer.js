@@ -7,7 +7,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..')
 const VITE_PATH = path.join(ROOT_DIRECTORY, 'node_modules/.bin/vite')
 const CONFIG_ARGUMENTS = ['--config', path.join(ROOT_DIRECTORY, 'dev/vite.config.mjs')]
 
-export const DEFAULT_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview')
+const DEFAULT_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview')
 
 export function buildPreview(buildDirectory = DEFAULT_BUILD_DIRECTORY) {
   const options = ['--outDir', buildDirectory, '--logLevel', 'error']

@@ -11,7 +11,7 @@ export class InvalidRecordError extends Error {
   name = 'InvalidRecordError'
 }
 
-export const formatKey = (table, id) => `${table}/${id}`
+const formatKey = (table, id) => `${table}/${id}`
 
 /** Returns `{ table, id }`, or null for a key that belongs to no table. */
 export function parseKey(key) {

@@ -1,12 +1,12 @@
 import { format, subDays, subMinutes } from 'date-fns'
 
 import { MODEL_VERSION } from '../../src/detection'
+import { buildCluster } from '../../src/store/clusters'
 import { DEFAULT_DEVICE_STATE } from '../deviceDefaults'
 
 const METERS_PER_DEGREE = 111_195
 const SPOT_AGE_DAYS = 1100
 
-const getMean = values => values.reduce((sum, value) => sum + value) / values.length
 const getPastDate = days => subDays(new Date(), days)
 
 function createSpot(description, number, clusterId) {
@@ -83,14 +83,10 @@ export function createLog(areas) {
       )
       return spot
     })
-    addRecord('clusters', {
-      id: clusterId,
-      number: areaIndex + 1,
-      name: area.name,
-      centroidLat: getMean(spots.map(spot => spot.lat)),
-      centroidLon: getMean(spots.map(spot => spot.lon)),
-      spotCount: spots.length
-    })
+    addRecord(
+      'clusters',
+      buildCluster({ id: clusterId, number: areaIndex + 1, name: area.name }, spots)
+    )
   })
   return log
 }

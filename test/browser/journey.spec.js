@@ -7,11 +7,10 @@ import {
   waitForText
 } from '../../dev/automation'
 import { DEFAULT_DEVICE_STATE } from '../../dev/deviceDefaults'
+import { offsetPosition } from '../support/positions'
 import { setUpPreview } from './setUpPreview'
 
 const openApp = setUpPreview()
-
-const METERS_PER_DEGREE = 111_195
 
 test('a forager pins and photographs a patch offline, restarts, and walks back to it', async () => {
   const page = await openApp({
@@ -42,7 +41,7 @@ test('a forager pins and photographs a patch offline, restarts, and walks back t
   await press(page, 'Save')
   await getPhone(page).getByRole('heading', { name: 'Big poplar' }).waitFor()
 
-  await updateDevice(page, { lat: DEFAULT_DEVICE_STATE.lat - 200 / METERS_PER_DEGREE })
+  await updateDevice(page, { lat: offsetPosition(DEFAULT_DEVICE_STATE, -200).lat })
   await page.reload()
   await openTab(page, 'Spots')
   await press(page, 'Big poplar')

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../src/tools/collections'
 import { createRandom } from './random'
 
 const RESAMPLE_COUNT = 1000
@@ -28,9 +29,7 @@ export function countRecallAtTwoPercent(results) {
  * `interval` from resampling whole groups, since photos of one group are not independent.
  */
 export function measureShare(results, countResults) {
-  const groupsById = new Map(results.map(result => [result.group, []]))
-  for (const result of results) groupsById.get(result.group).push(result)
-  const groups = [...groupsById.values()]
+  const groups = [...groupBy(results, result => result.group).values()]
   const random = createRandom(1)
   const resampledValues = Array.from({ length: RESAMPLE_COUNT }, () => {
     const { count, total } = countResults(groups.flatMap(() => random.chooseItem(groups)))

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { formatDay } from '../../../i18n'
 import { FIND_VERDICTS } from '../../../store'
 import { useStyles } from '../../../styles'
-import { ChipBar, EmptyState, SectionHeader } from '../../../ui'
+import { ChipBar, SectionHeader } from '../../../ui'
+import { NoMatch } from '../../components/NoMatch'
 import { RecordList } from '../../components/RecordList'
 import { listFindRows } from '../listFindRows'
 import { FindRow } from './FindRow'
@@ -37,14 +38,10 @@ export function FindList({ finds }) {
       ListHeaderComponent={<ChipBar chips={chips} />}
       ListHeaderComponentStyle={styles.filters}
       ListEmptyComponent={
-        <EmptyState
+        <NoMatch
           icon="image-search"
           title={t('finds.noMatch')}
-          action={{
-            label: t('common.clearFilters'),
-            mode: 'tonal',
-            onPress: () => setVerdict(null)
-          }}
+          onClearFilters={() => setVerdict(null)}
         />
       }
     />

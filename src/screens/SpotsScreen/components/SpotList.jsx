@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
-import { Button, EmptyState } from '../../../ui'
+import { Button } from '../../../ui'
+import { NoMatch } from '../../components/NoMatch'
 import { RecordList } from '../../components/RecordList'
 import { listRows, NO_FILTERS, sortAreas } from '../listRows'
 import { useSortOrigin } from '../useSortOrigin'
@@ -47,14 +48,10 @@ export function SpotList({ areas, filters, onChangeFilters, onSelectSpot }) {
             />
           }
           ListEmptyComponent={
-            <EmptyState
+            <NoMatch
               icon="map-marker-question"
               title={t('spots.noMatch')}
-              action={{
-                label: t('common.clearFilters'),
-                mode: 'tonal',
-                onPress: () => onChangeFilters(NO_FILTERS)
-              }}
+              onClearFilters={() => onChangeFilters(NO_FILTERS)}
             />
           }
         />
